@@ -1,0 +1,7 @@
+/** Passwords, encrypted under a key that stays on this device. */
+export interface PasswordVault {
+  /** Null when none was saved, or when it can no longer be decrypted. */
+  read(id: string): Promise<string | null>;
+  write(id: string, password: string): Promise<void>;
+  remove(id: string): Promise<void>;
+}

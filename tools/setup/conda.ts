@@ -1,0 +1,25 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { cacheDirectory } from './cache';
+
+export const hasMicromamba = (): boolean => !spawnSync('micromamba', ['--version']).error;
+
+/** Installs a conda-forge package into the cache, once, and returns its prefix. */
+export function ensureCondaPackage(name: string, version: string): string {
+  const prefix = join(cacheDirectory('conda'), `${name}-${version}`);
+  const finished = join(prefix, '.installed');
+  if (existsSync(finished)) return prefix;
+  if (!hasMicromamba()) {
+    throw new Error(`micromamba must be on PATH to install ${name} ${version} from conda-forge.`);
+  }
+  console.error(`Installing ${name} ${version} from conda-forge`);
+  rmSync(prefix, { recursive: true, force: true });
+  const spec = `${name}=${version}`;
+  execFileSync('micromamba', ['create', '-y', '-q', '-p', prefix, '-c', 'conda-forge', spec], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  writeFileSync(finished, '');
+  return prefix;
+}

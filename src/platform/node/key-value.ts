@@ -1,0 +1,36 @@
+import { createHash } from 'node:crypto';
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { KeyValueStore } from '@/core/ports/key-value';
+
+/** A file per key, each replaced whole. */
+export function createFileKeyValueStore(directory: string): KeyValueStore {
+  mkdirSync(directory, { recursive: true, mode: 0o700 });
+  const fileOf = (key: string) =>
+    join(directory, `${createHash('sha256').update(key).digest('hex')}.json`);
+  const values = new Map(
+    readdirSync(directory)
+      .filter((name) => name.endsWith('.json'))
+      .map((name) => JSON.parse(readFileSync(join(directory, name), 'utf8')) as [string, string]),
+  );
+
+  return {
+    keys: async () => [...values.keys()],
+    getMany: async (keys) => keys.map((key) => values.get(key) ?? null),
+    async setMany(entries) {
+      const unfinished = join(directory, 'unfinished');
+      for (const [key, value] of entries) {
+        writeFileSync(unfinished, JSON.stringify([key, value]), { flush: true });
+        renameSync(unfinished, fileOf(key));
+        values.set(key, value);
+      }
+    },
+    async removeMany(keys) {
+      for (const key of keys) {
+        rmSync(fileOf(key), { force: true });
+        values.delete(key);
+      }
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import { Records } from '@/core/storage/records';
+import { keyValueStore } from '@/platform/key-value';
+
+const favoriteSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  sql: z.string(),
+  tags: z.array(z.string()),
+  createdAt: z.number(),
+  sourceHistoryId: z.string().nullable(),
+});
+
+export type Favorite = z.infer<typeof favoriteSchema>;
+
+const records = new Records(keyValueStore, {
+  name: 'favorite',
+  version: 1,
+  schema: favoriteSchema,
+});
+
+/** Sorted by name. */
+export const useFavorites = create(() => ({ favorites: [] as Favorite[] }));
+
+function show(favorites: Favorite[]): void {
+  useFavorites.setState({ favorites: favorites.sort((a, b) => a.name.localeCompare(b.name)) });
+}
+
+const allBut = (id: string) => useFavorites.getState().favorites.filter((kept) => kept.id !== id);
+
+export async function loadFavorites(): Promise<void> {
+  show(await records.loadAll());
+}
+
+/** Adds a favorite, or replaces the one with the same id. */
+export async function saveFavorite(
+  draft: Pick<Favorite, 'name' | 'sql'> & Partial<Favorite>,
+): Promise<void> {
+  const favorite = {
+    id: String(Date.now()),
+    tags: [],
+    createdAt: Date.now(),
+    sourceHistoryId: null,
+    ...draft,
+  };
+  await records.put(favorite.id, favorite);
+  show([...allBut(favorite.id), favorite]);
+}
+
+export async function removeFavorite(id: string): Promise<void> {
+  await records.remove(id);
+  show(allBut(id));
+}

@@ -14,7 +14,9 @@ function sourceHash(): string {
       .map((entry) => join(entry.parentPath, entry.name));
   const files = [
     ...list('.', false).filter((file) => /\.(json|js|ts)$/.test(file)),
-    ...(existsSync(join(projectRoot, 'modules')) ? list('modules', true) : []).filter((file) => file.endsWith('.ts')),
+    ...(existsSync(join(projectRoot, 'modules')) ? list('modules', true) : []).filter((file) =>
+      file.endsWith('.ts'),
+    ),
     ...list('src', true).filter((file) => !file.includes('/src/platform/node/')),
     ...list('assets', true),
   ];

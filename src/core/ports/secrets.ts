@@ -5,3 +5,10 @@ export interface PasswordVault {
   write(id: string, password: string): Promise<void>;
   remove(id: string): Promise<void>;
 }
+
+/** Storage that the device's keystore protects. Keys hold only letters, digits, `.`, `-` and `_`. */
+export interface SecureStorage {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}

@@ -1,6 +1,7 @@
 import type { ZodType } from 'zod';
 
 import type { KeyValueStore } from '../ports/key-value';
+import { createQueue } from '../time';
 
 export interface RecordFormat<Value> {
   /** Starts every key. Never changes once released. */
@@ -36,7 +37,7 @@ function splitIntoParts(json: string): string[] {
  * or of a version that this release does not know, is passed over and left as it is.
  */
 export class Records<Value> {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly inOrder = createQueue();
   private partKeys: Set<string> | null = null;
   private readonly prefix: string;
   private readonly partPrefix: string;
@@ -92,12 +93,6 @@ export class Records<Value> {
 
   async clear(): Promise<void> {
     await this.remove(...(await this.ids()));
-  }
-
-  private inOrder<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(work);
-    this.queue = result.catch(() => undefined);
-    return result;
   }
 
   private async keysUnder(prefix: string): Promise<string[]> {

@@ -12,6 +12,11 @@ export interface ConnectOptions {
   timeoutMs: number;
   /** Refuses every other way of logging in, so that a stranger on the port learns nothing. */
   scramOnly?: boolean;
+  /** PEM certificates to trust in place of the system's. */
+  ca?: string;
+  requireChannelBinding?: boolean;
+  /** Asked before the password is sent as it is over an unencrypted link. */
+  allowCleartext?: () => Promise<boolean>;
 }
 
 export interface Column {
@@ -19,11 +24,14 @@ export interface Column {
   typeOid: number;
   /** Known for built-in types; otherwise the OID as text, until it is looked up. */
   typeName: string;
+  /** From a binary cursor. Its cells are given as hex. */
+  binary?: boolean;
 }
 
 /** Rows kept as wire bytes. A cell is decoded when it is asked for. */
 export interface Rows {
   readonly length: number;
+  readonly keptBytes: number;
   /** The server's text, or null for NULL. `maxBytes` decodes only the start of a long value. */
   cell(row: number, column: number, maxBytes?: number): string | null;
   /** The size that the server sent, or -1 for NULL. */
@@ -43,6 +51,16 @@ export interface ServerMessage {
   detail?: string;
   hint?: string;
   where?: string;
+  schema?: string;
+  table?: string;
+  column?: string;
+  dataType?: string;
+  constraint?: string;
+  internalQuery?: string;
+  internalPosition?: string;
+  file?: string;
+  line?: string;
+  routine?: string;
 }
 
 export interface QueryOutcome {
@@ -52,6 +70,8 @@ export interface QueryOutcome {
   rowCount: number;
   /** Such as "INSERT 0 2". */
   commandTag: string | null;
+  /** How many statements of the message ran to their end. */
+  completed: number;
   notices: ServerMessage[];
   error: ServerMessage | null;
 }
@@ -62,6 +82,7 @@ export interface QueryOptions {
   /** Called as rows arrive, with the outcome so far. */
   onProgress?: (outcome: QueryOutcome) => void;
   copyIn?: ByteSource;
+  /** Without it, the lines of a COPY TO STDOUT become rows of one column. */
   copyOut?: ByteSink;
 }
 
@@ -81,7 +102,7 @@ export interface PgClient {
    * Sends one Query message; calls are answered in order. An SQL error resolves with `error` set.
    * A lost link rejects with a ConnectionError, and the outcome is then unknown.
    */
-  query(sql: string, options?: QueryOptions): Promise<QueryOutcome>;
+  query(sql: string | Uint8Array, options?: QueryOptions): Promise<QueryOutcome>;
   /** Cancels the running statement. Later queries wait, so that it cannot hit one of them. */
   cancel(): Promise<void>;
   close(): Promise<void>;

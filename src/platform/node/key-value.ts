@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import type { KeyValueStore } from '@/core/ports/key-value';
 
 /** A file per key, each replaced whole. */
 export function createFileKeyValueStore(directory: string): KeyValueStore {
+  // Only the last folder is private: the server's user must pass through those above it.
+  mkdirSync(dirname(directory), { recursive: true });
   mkdirSync(directory, { recursive: true, mode: 0o700 });
   const fileOf = (key: string) =>
     join(directory, `${createHash('sha256').update(key).digest('hex')}.json`);

@@ -1,0 +1,281 @@
+import { errorMessage } from '../error-message';
+import type { ByteSource } from '../ports/streams';
+import {
+  lineEnd,
+  nextPiece,
+  nextScriptPiece,
+  splitScript,
+  type ScriptPiece,
+} from '../sql/splitter';
+import { encodeText } from '../text';
+import { clientMessage, ConnectionError, SqlError } from '../wire/errors';
+import { emptyOutcome } from '../wire/outcome-builder';
+import type { PgClient, QueryOutcome, ServerMessage } from '../wire/pg-client';
+import { execute } from '../wire/select';
+import { runCommand, type CommandContext } from './commands';
+import { explainStatement } from './explain';
+import type { QueryResult, StatementStatus } from './query-result';
+import type { TabSession } from './tab-session';
+
+export const MAX_KEPT_ROWS = 10_000;
+/** For all the rows of one run. */
+export const BYTE_BUDGET = 64 << 20;
+/** Left to each statement even when the budget is spent, so that a closing count still shows. */
+const MIN_BYTES = 4096;
+/** A cancel that overtakes its statement is ignored by the server, so it is repeated. */
+const CANCEL_REPEAT_MS = 500;
+
+export interface RunOptions {
+  rowLimit: number;
+  timeoutMs: number;
+  /** Gives each statement's plan instead. `analyze` runs it and rolls it back. */
+  explain?: 'plan' | 'analyze';
+  pickFile: CommandContext['pickFile'];
+  /** Called as a statement starts, as its rows arrive and when it ends. */
+  onResult?(result: QueryResult): void;
+  beforeDatabaseChange?(): Promise<void>;
+}
+
+export const changesCatalog = (sql: string): boolean =>
+  /^(create|alter|drop|import|do|call|commit|end|rollback|select .*\binto)\b/.test(
+    nextPiece(sql, 0)?.lead ?? '',
+  );
+
+const usesBackslashQuotes = (client: PgClient | null) =>
+  client?.parameter('standard_conforming_strings') === 'off';
+
+/** The server counts code points; JavaScript counts UTF-16 units. */
+function unitsIn(text: string, codePoints: number): number {
+  let at = 0;
+  for (; codePoints > 0 && at < text.length; codePoints--)
+    at += text.codePointAt(at)! > 0xffff ? 2 : 1;
+  return at;
+}
+
+/** One press of Run: the statements in order, one at a time, until the first that fails. */
+export class ScriptRun {
+  readonly results: QueryResult[] = [];
+  private client: PgClient | null = null;
+  private stoppedBy: 'user' | 'timeout' | null = null;
+  private repeater: ReturnType<typeof setTimeout> | undefined;
+  private inFlight = false;
+  private bytesLeft = BYTE_BUDGET;
+
+  constructor(
+    private readonly session: TabSession,
+    private readonly text: string,
+    private readonly options: RunOptions,
+  ) {}
+
+  async start(): Promise<QueryResult[]> {
+    this.session.busy = true;
+    let from = 0;
+    // The server's reading of backslashes, which a statement can change, decides each split.
+    const refusal = await this.session.acquire().then(
+      (client) => void (this.client = client),
+      (cause: unknown) => cause,
+    );
+    for (let piece; (piece = nextScriptPiece(this.text, from, usesBackslashQuotes(this.client)));) {
+      from = piece.next;
+      const { status } = await this.runPiece(piece, refusal);
+      if (status !== 'ok' || this.stoppedBy === 'user') break;
+    }
+    for (const piece of splitScript(this.text, from, usesBackslashQuotes(this.client))) {
+      this.publish(this.blankResult(piece, 'not-run'));
+    }
+    this.session.busy = false;
+    return this.results;
+  }
+
+  cancel(by: 'user' | 'timeout' = 'user'): void {
+    this.stoppedBy = by;
+    clearTimeout(this.repeater);
+    if (!this.inFlight) return;
+    this.client?.cancel().then(
+      () => {
+        if (this.inFlight && this.stoppedBy)
+          this.repeater = setTimeout(() => this.cancel(by), CANCEL_REPEAT_MS);
+      },
+      // With the server out of reach, only giving up the link frees the tab.
+      () => this.inFlight && this.session.close(),
+    );
+  }
+
+  private blankResult({ start, end }: ScriptPiece, status: StatementStatus): QueryResult {
+    return {
+      ...emptyOutcome(),
+      statementIndex: this.results.length,
+      sql: this.text.slice(start, end),
+      offset: start,
+      status,
+      startedAt: Date.now(),
+      durationMs: 0,
+      truncated: false,
+      errorOffset: null,
+    };
+  }
+
+  private publish(result: QueryResult): QueryResult {
+    result.truncated =
+      result.columns.length > 0 &&
+      result.rowCount > Math.min(this.options.rowLimit, result.rows.length);
+    this.results[result.statementIndex] = result;
+    this.options.onResult?.(result);
+    return result;
+  }
+
+  private async runPiece(piece: ScriptPiece, refusal: unknown): Promise<QueryResult> {
+    const begun = this.publish(this.blankResult(piece, 'running'));
+    const notices: ServerMessage[] = [];
+    const wasInTransaction = this.session.transaction !== 'idle';
+    let sent = false;
+    let partial = emptyOutcome();
+    let durationMs = 0;
+
+    const query = async (sql: string, copyIn = this.pastedRows(piece)) => {
+      if (this.stoppedBy === 'user')
+        throw new SqlError(clientMessage('57014', 'Cancelled before it was sent.'));
+      const keep = { rows: MAX_KEPT_ROWS, bytes: Math.max(this.bytesLeft, MIN_BYTES) };
+      const timer = setTimeout(() => this.cancel('timeout'), this.options.timeoutMs);
+      const sentAt = performance.now();
+      const onProgress = (outcome: QueryOutcome) =>
+        this.publish({ ...begun, ...(partial = outcome), durationMs: performance.now() - sentAt });
+      this.stoppedBy = null;
+      this.inFlight = sent = true;
+      try {
+        return await this.client!.query(sql, {
+          keep,
+          copyIn: copyIn && this.untilStopped(copyIn),
+          onProgress,
+        });
+      } finally {
+        durationMs = performance.now() - sentAt;
+        this.inFlight = false;
+        clearTimeout(timer);
+        clearTimeout(this.repeater);
+      }
+    };
+
+    let outcome: QueryOutcome;
+    try {
+      if (refusal) throw refusal;
+      this.client = await this.session.acquire();
+      if (this.session.takeReplacement())
+        notices.push(
+          clientMessage(
+            '01000',
+            'This tab has a new session: its earlier settings and temporary tables are gone.',
+            'WARNING',
+          ),
+        );
+      outcome = await this.send(piece, begun.sql, query);
+      notices.push(...(await this.keepUtf8(this.client)));
+      await this.session.nameTypes(outcome.columns);
+    } catch (cause) {
+      const lostInFlight = sent && cause instanceof ConnectionError;
+      outcome = {
+        ...partial,
+        error: lostInFlight ? this.describeLoss(cause, piece, wasInTransaction) : asMessage(cause),
+      };
+    }
+    this.bytesLeft -= outcome.rows.keptBytes;
+    return this.publish({
+      ...begun,
+      ...outcome,
+      ...this.verdict(outcome.error, begun, piece),
+      durationMs,
+      notices: [...notices, ...outcome.notices],
+    });
+  }
+
+  private verdict(error: ServerMessage | null, { sql, offset }: QueryResult, piece: ScriptPiece) {
+    if (!error) return { status: 'ok' as const };
+    const seconds = this.options.timeoutMs / 1000;
+    const hint =
+      this.stoppedBy === 'timeout'
+        ? `It ran longer than the ${seconds} s timeout, which Settings can raise.`
+        : error.hint;
+    if (error.code === '57014') return { status: 'cancelled' as const, error: { ...error, hint } };
+    const isServerPath =
+      /^copy\b/.test(piece.lead) && /could not open file|COPY from a file/.test(error.message);
+    return {
+      status: 'error' as const,
+      error: isServerPath
+        ? {
+            ...error,
+            hint: "COPY reads the server's own files. Write \\copy in place of COPY, on one line, to choose a file on this device.",
+          }
+        : error,
+      errorOffset:
+        error.position && piece.kind === 'sql' ? offset + unitsIn(sql, error.position - 1) : null,
+    };
+  }
+
+  private async send(
+    piece: ScriptPiece,
+    sql: string,
+    query: CommandContext['query'],
+  ): Promise<QueryOutcome> {
+    const { explain, pickFile, beforeDatabaseChange } = this.options;
+    const client = this.client!;
+    if (explain) return explainStatement(client, sql, explain, query);
+    if (piece.kind === 'command')
+      return runCommand(sql, { session: this.session, client, query, pickFile });
+    if (piece.copyRows && nextPiece(this.text.slice(piece.end, lineEnd(this.text, piece.end)), 0)) {
+      throw new SqlError(
+        clientMessage(
+          '42601',
+          'The rows of a COPY begin on the next line. Move what follows it on this line.',
+        ),
+      );
+    }
+    if (/^(create|drop|alter) database\b/.test(piece.lead)) await beforeDatabaseChange?.();
+    return query(sql);
+  }
+
+  private pastedRows({ copyRows }: ScriptPiece): ByteSource | undefined {
+    if (!copyRows) return undefined;
+    const chunks = [encodeText(this.text.slice(copyRows.start, copyRows.end))];
+    return { read: async () => chunks.pop() ?? null };
+  }
+
+  /** The server ignores a cancel while it waits for COPY data. */
+  private untilStopped(source: ByteSource): ByteSource {
+    return {
+      read: () => (this.stoppedBy ? Promise.reject(new Error('cancelled')) : source.read()),
+    };
+  }
+
+  /** The editor's text is Unicode whatever a script declares, so any other encoding would garble it. */
+  private async keepUtf8(client: PgClient): Promise<ServerMessage[]> {
+    if (!client.isOpen || /^(UTF8|UNICODE)$/.test(client.parameter('client_encoding') ?? 'UTF8'))
+      return [];
+    await execute(client, "set client_encoding = 'UTF8'");
+    return [
+      clientMessage(
+        '01000',
+        'client_encoding stays UTF8, which is what the editor sends.',
+        'WARNING',
+      ),
+    ];
+  }
+
+  private describeLoss(
+    cause: ConnectionError,
+    piece: ScriptPiece,
+    wasInTransaction: boolean,
+  ): ServerMessage {
+    this.session.acknowledgeLoss();
+    const rolledBack = wasInTransaction && !/^(commit|end|prepare transaction)\b/.test(piece.lead);
+    const detail = rolledBack
+      ? 'The open transaction was rolled back. Nothing was sent again.'
+      : 'Outcome unknown: the statement may or may not have taken effect. It was not sent again.';
+    return { ...asMessage(cause), detail };
+  }
+}
+
+function asMessage(cause: unknown): ServerMessage {
+  if (cause instanceof SqlError) return cause.fields;
+  const code = cause instanceof ConnectionError ? cause.code : '58000';
+  return clientMessage(/^[\dA-Z]{5}$/.test(code) ? code : '08006', errorMessage(cause));
+}

@@ -2,6 +2,9 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
+import { ConnectionFormScreen } from '@/screens/connection-form/ConnectionFormScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { LocalServerScreen } from '@/screens/server/LocalServerScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { ErrorBoundary, useTheme } from '@/ui';
@@ -36,6 +39,9 @@ export function RootNavigator() {
           </ErrorBoundary>
         )}
       >
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="ConnectionForm" component={ConnectionFormScreen} />
+        <Stack.Screen name="LocalServer" component={LocalServerScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Workspace" component={WorkspaceTabs} />

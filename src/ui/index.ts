@@ -29,3 +29,6 @@ export { copyText, reportFailure } from './Toasts';
 export * from './tokens';
 export { UiProvider } from './UiProvider';
 export { useLayout } from './useLayout';
+export { Await } from './Await';
+export { DragHandle } from './DragHandle';
+export { useLoaded } from './useLoaded';

@@ -17,3 +17,12 @@ export interface PickedFile {
   /** Deletes the picker's private copy. */
   release(): void;
 }
+
+/** A file in the app's cache, on its way to the user. */
+export interface OutgoingFile extends ByteSink {
+  /** Through the system's save dialog. True only once the whole file is written there. */
+  save(): Promise<boolean>;
+  /** Through the share sheet, which does not tell what became of it. */
+  share(): Promise<void>;
+  discard(): void;
+}

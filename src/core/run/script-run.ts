@@ -97,7 +97,7 @@ export class ScriptRun {
           this.repeater = setTimeout(() => this.cancel(by), CANCEL_REPEAT_MS);
       },
       // With the server out of reach, only giving up the link frees the tab.
-      () => this.inFlight && this.session.close(),
+      () => (this.inFlight ? this.session.close() : undefined),
     );
   }
 

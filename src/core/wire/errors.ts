@@ -1,7 +1,9 @@
+import { errorMessage } from '../error-message';
 import type { SocketFailure } from '../ports/socket';
 import type { ServerMessage } from './pg-client';
 
-export type LinkFailure = SocketFailure | 'wrong-host' | 'login' | 'protocol' | 'lost' | 'closed';
+export type LinkFailure =
+  SocketFailure | 'wrong-host' | 'login' | 'cleartext' | 'protocol' | 'lost' | 'closed';
 
 /** A link that could not be made, or that ended. */
 export class ConnectionError extends Error {
@@ -39,3 +41,10 @@ export const clientMessage = (
   message,
   position: null,
 });
+
+export const sqlStateOf = (cause: unknown): string | undefined =>
+  /^[\dA-Z]{5}$/.exec(String(codeOf(cause)))?.[0];
+
+/** The message, after the server's SQLSTATE when there is one. */
+export const describeFailure = (cause: unknown): string =>
+  [sqlStateOf(cause), errorMessage(cause)].filter(Boolean).join(': ');

@@ -50,9 +50,11 @@ export async function openLink({ sockets, crypto }: Transport, options: ConnectO
   const { host, port, sslMode, ca, timeoutMs } = options;
   // As in libpq, "require" checks the chain when it has a CA to check it against.
   const tls = sslMode === 'require' && ca ? 'verify' : tlsFor[sslMode];
-  const link = await sockets.connect({ host, port, tls, ca, timeoutMs }).catch((cause) => {
-    throw explain(cause, options);
-  });
+  const link = await sockets
+    .connect({ host, port, tls, ca: ca || undefined, timeoutMs })
+    .catch((cause) => {
+      throw explain(cause, options);
+    });
   if (sslMode !== 'verify-full') return link;
   if (link.certificate && (await crypto.certificateNamesHost(link.certificate, host))) return link;
   await sockets.close(link.id);

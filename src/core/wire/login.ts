@@ -61,8 +61,9 @@ export class Login {
         'The server asks for GSSAPI, SSPI or another login method that this app lacks. Use a role with a password.',
       );
     }
-    if (!this.certificate && !(await allowCleartext?.())) {
-      throw refusal(
+    if (!this.certificate && !allowCleartext) {
+      throw new ConnectionError(
+        'cleartext',
         'The server asks for the password in clear text over an unencrypted link. It was not sent.',
       );
     }

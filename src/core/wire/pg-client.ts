@@ -15,8 +15,8 @@ export interface ConnectOptions {
   /** PEM certificates to trust in place of the system's. */
   ca?: string;
   requireChannelBinding?: boolean;
-  /** Asked before the password is sent as it is over an unencrypted link. */
-  allowCleartext?: () => Promise<boolean>;
+  /** The user agreed to the password being sent as it is over an unencrypted link. */
+  allowCleartext?: boolean;
 }
 
 export interface Column {

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import { redactPasswords } from '@/core/sql/redact';
 import { Records } from '@/core/storage/records';
 import { keyValueStore } from '@/platform/key-value';
+
+import { newId } from '../services';
 
 const favoriteSchema = z.object({
   id: z.string(),
@@ -39,11 +42,12 @@ export async function saveFavorite(
   draft: Pick<Favorite, 'name' | 'sql'> & Partial<Favorite>,
 ): Promise<void> {
   const favorite = {
-    id: String(Date.now()),
+    id: newId(),
     tags: [],
     createdAt: Date.now(),
     sourceHistoryId: null,
     ...draft,
+    sql: redactPasswords(draft.sql),
   };
   await records.put(favorite.id, favorite);
   show([...allBut(favorite.id), favorite]);

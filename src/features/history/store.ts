@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { HistoryLog, type NewHistoryEntry } from '@/core/history/history-log';
+import { redactPasswords } from '@/core/sql/redact';
 import { keyValueStore } from '@/platform/key-value';
 import { reportFailure } from '@/ui';
 
@@ -34,7 +35,7 @@ async function writeAll(): Promise<void> {
 }
 
 export function recordHistory(entries: readonly NewHistoryEntry[]): void {
-  for (const entry of entries) unwritten.push(entry);
+  for (const entry of entries) unwritten.push({ ...entry, sql: redactPasswords(entry.sql) });
   if (!writing) void writeAll();
 }
 

@@ -18,6 +18,8 @@ import {
   SettingRow,
 } from '@/ui';
 
+import { askToEraseAll } from './erase-dialog';
+
 const themes = [
   { value: 'system', label: 'System' },
   { value: 'dark', label: 'Dark' },
@@ -103,6 +105,13 @@ export function SettingsScreen() {
             label="About"
             description="Privacy, warnings and licences."
             onPress={() => navigation.navigate('About')}
+          />
+          <SettingRow
+            label="Delete all app data"
+            tone="danger"
+            onPress={async () =>
+              (await askToEraseAll()) && navigation.navigate('Home', undefined, { pop: true })
+            }
           />
         </Card>
       </Page>

@@ -1,0 +1,52 @@
+import type { Page } from 'playwright-core';
+
+import { button, sheet, text } from './app';
+
+export const sqlBox = (page: Page) => page.getByRole('textbox', { name: 'SQL' });
+
+export const result = (page: Page, number = 1) =>
+  page.getByRole('region', { name: `Result ${number}`, exact: true });
+
+export const editorTabs = (page: Page) =>
+  page.getByRole('tablist', { name: 'Editor tabs' }).getByRole('tab');
+
+/** From Home: tapping the card starts the server and opens the editor. */
+export async function openLocalWorkspace(page: Page) {
+  await button(page, /^Local server, /).click();
+  await sqlBox(page).waitFor();
+}
+
+export async function setSql(page: Page, sql: string) {
+  await sqlBox(page).click();
+  await page.keyboard.press('Control+a');
+  await page.keyboard.insertText(sql);
+}
+
+export async function startSql(page: Page, sql: string) {
+  await setSql(page, sql);
+  await button(page, 'Run').click();
+}
+
+/** Runs a script and waits for its end. */
+export async function runSql(page: Page, sql: string) {
+  const earlier = await page.getByRole('region').first().elementHandles();
+  await startSql(page, sql);
+  await earlier[0]?.waitForElementState('hidden');
+  await page.getByRole('region').first().waitFor();
+  await button(page, 'Run').waitFor();
+}
+
+export const cells = (page: Page, number = 1) =>
+  result(page, number).getByRole('cell').allTextContents();
+
+export async function answerPrompt(page: Page, typed: string, action: string) {
+  await sheet(page).getByRole('textbox').first().fill(typed);
+  await button(sheet(page), action).click();
+}
+
+export async function fromWorkspaceMenu(page: Page, item: string) {
+  await button(page, 'Workspace menu').click();
+  await page.getByRole('menuitem', { name: item }).click();
+}
+
+export const see = (page: Page, content: string | RegExp) => text(page, content).waitFor();

@@ -4,6 +4,7 @@ import { dirname } from 'node:path';
 import type { EngineBuild } from '@/platform/node/engine';
 
 import { ensureAndroidEngine } from '../../engine/android';
+import { ensureOneProcessEngine } from '../../engine/one-process';
 
 function installedPostgresql(): EngineBuild {
   const ask = (option: string) =>
@@ -21,7 +22,7 @@ function installedPostgresql(): EngineBuild {
 
 /** The engine that this machine runs in place of a phone's, built if need be. */
 export async function hostEngine(oneProcess = false): Promise<EngineBuild> {
-  if (oneProcess) throw new Error('The one-process engine is not built yet.');
+  if (oneProcess) return { kind: 'one-process', ...(await ensureOneProcessEngine()) };
   if (process.platform !== 'linux' || !['x64', 'arm64'].includes(process.arch))
     return installedPostgresql();
   return { kind: 'multi-process', ...(await ensureAndroidEngine()) };

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
@@ -26,4 +26,14 @@ export function runTool(main: () => Promise<void>): void {
     console.error(cause instanceof Error ? cause.message : cause);
     process.exit(1);
   });
+}
+
+/** Runs a command in the checkout, with its output on ours. */
+export function runAloud(command: string, args: string[], env = {}): void {
+  const { status } = spawnSync(command, args, {
+    cwd: projectRoot,
+    env: { ...process.env, ...env },
+    stdio: 'inherit',
+  });
+  if (status !== 0) throw new Error(`${[command, ...args].join(' ')} failed.`);
 }

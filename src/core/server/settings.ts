@@ -62,6 +62,7 @@ const fixedByEngine: Record<EngineKind, Settings> = {
   'multi-process': {},
   'one-process': {
     allow_alter_system: 'off',
+    wal_sync_method: 'fdatasync',
     shared_memory_type: 'sysv',
     dynamic_shared_memory_type: 'sysv',
   },

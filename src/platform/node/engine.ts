@@ -23,6 +23,7 @@ export function createNodeEngine({ kind, prefix, version }: EngineBuild, home: s
 
   function run(program: string, { args, logFile }: ProgramCall) {
     const log = openSync(logFile, 'a', 0o600);
+    if (serverUid !== undefined) chownSync(logFile, serverUid, serverUid);
     const child = spawn(...asServerUser([join(prefix, 'bin', program), ...args], home), {
       cwd: '/',
       env: { PATH: process.env.PATH, LC_ALL: 'C', TZ: 'UTC', NODE_ENV: 'production' },

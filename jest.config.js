@@ -6,6 +6,7 @@ const onNode = {
 };
 
 module.exports = {
+  cacheDirectory: '<rootDir>/.cache/jest',
   testTimeout: 120_000,
   projects: [
     {

@@ -45,6 +45,8 @@ char *op_getenv(const char *name) {
   return slot ? strchr(*slot, '=') + 1 : NULL;
 }
 
+char *op_secure_getenv(const char *name) { return op_getenv(name); }
+
 /* An old value stays valid until the process ends, as callers of getenv expect. */
 int op_unsetenv(const char *name) {
   char **slot = find_variable(name);

@@ -38,7 +38,10 @@ enum { SIGNAL_COUNT = 32, MAX_DESCRIPTORS = 8192, MAX_VARIABLES = 32, STACK_BYTE
 /* Something that a process must give back when it ends. Also the header of each heap block. */
 typedef struct Holding {
   struct Holding *previous, *next;
-  void (*release)(void *);
+  union {
+    void (*release)(void *);
+    void *allocation;
+  };
   union {
     void *object;
     size_t bytes;

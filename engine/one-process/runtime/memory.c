@@ -26,13 +26,23 @@ static bool can_afford(size_t bytes) {
   return false;
 }
 
-void *rt_allocate(Process *owner, size_t bytes) {
-  Holding *header = can_afford(bytes) ? malloc(sizeof *header + bytes) : NULL;
-  if (!header) return NULL;
+/* `alignment` is a power of two, or 1 for the usual. */
+static void *allocate(Process *owner, size_t bytes, size_t alignment) {
+  char *allocation = can_afford(bytes) ? malloc(sizeof(Holding) + bytes + alignment - 1) : NULL;
+  if (!allocation) return NULL;
+  Holding *header = (Holding *)(allocation + (-(uintptr_t)(allocation + sizeof(Holding)) & (alignment - 1)));
+  header->allocation = allocation;
   header->bytes = bytes;
   bytes_in_use += bytes;
   link_into(&owner->heap, header);
   return header + 1;
+}
+
+void *rt_allocate(Process *owner, size_t bytes) { return allocate(owner, bytes, 1); }
+
+/* For OpenSSL, which never reallocates such a block. */
+int op_posix_memalign(void **block, size_t alignment, size_t bytes) {
+  return (*block = allocate(rt_current, bytes, alignment)) ? 0 : ENOMEM;
 }
 
 void *op_malloc(size_t bytes) {
@@ -51,7 +61,7 @@ void op_free(void *block) {
   Holding *header = (Holding *)block - 1;
   bytes_in_use -= header->bytes;
   unlink_holding(header);
-  free(header);
+  free(header->allocation);
 }
 
 void *op_realloc(void *block, size_t bytes) {
@@ -60,7 +70,7 @@ void *op_realloc(void *block, size_t bytes) {
   size_t before = header->bytes;
   if (bytes > before && !can_afford(bytes - before)) return NULL;
   if (!(header = realloc(header, sizeof *header + bytes))) return NULL;
-  header->previous->next = header->next->previous = header;
+  header->previous->next = header->next->previous = header->allocation = header;
   header->bytes = bytes;
   bytes_in_use = bytes_in_use - before + bytes;
   return header + 1;

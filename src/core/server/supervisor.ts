@@ -39,6 +39,12 @@ export type Remedy =
   | { kind: 'reset-access' }
   | { kind: 'use-password'; password: string };
 
+const loginFailure = (problem: 'login' | 'settings', cause: unknown) =>
+  new ServerFailure(
+    problem,
+    `The app could not log in to its server: ${errorMessage(cause)}. Your data is intact.`,
+  );
+
 /** Starts, watches and stops the server, on either engine. */
 export class Supervisor implements LocalServer {
   private state = stoppedState;
@@ -150,19 +156,25 @@ export class Supervisor implements LocalServer {
     };
   }
 
+  /** A session as the owner. A password that was changed in SQL shows as the server's status. */
+  async connect(database: string): Promise<PgClient> {
+    const client = this.host.createClient();
+    await client.connect(this.connectOptions(database)).catch((cause) => {
+      const isRefused = String(codeOf(cause)).startsWith('28') && this.state.status === 'running';
+      if (isRefused) this.fail(loginFailure('login', cause));
+      throw cause;
+    });
+    return client;
+  }
+
   /** Works in a short session of its own, in a database other than `avoiding`. */
   asOwner<Result>(work: (client: PgClient) => Promise<Result>, avoiding?: string): Promise<Result> {
-    const open = async (database: string) => {
-      const client = this.host.createClient();
-      await client.connect(this.connectOptions(database));
-      return client;
-    };
     const [first = '', second] = ['postgres', 'template1'].filter((name) => name !== avoiding);
     // Users may drop the first, or close it to connections.
     const isGone = (cause: unknown) => ['3D000', '55000'].includes(String(codeOf(cause)));
     return withSession(
-      open(first).catch((cause) =>
-        second && isGone(cause) ? open(second) : Promise.reject(cause),
+      this.connect(first).catch((cause) =>
+        second && isGone(cause) ? this.connect(second) : Promise.reject(cause),
       ),
       work,
     );
@@ -285,10 +297,7 @@ export class Supervisor implements LocalServer {
     } catch (cause) {
       const bySettings =
         !/^(28|3D|55)/.test(String(codeOf(cause))) && (await cluster.hasOwnSettings());
-      throw new ServerFailure(
-        bySettings ? 'settings' : 'login',
-        `The app could not log in to its server: ${errorMessage(cause)}. Your data is intact.`,
-      );
+      throw loginFailure(bySettings ? 'settings' : 'login', cause);
     }
     if (newPassword !== null) await this.host.vault.write(LOCAL_CONNECTION_ID, newPassword);
   }

@@ -14,7 +14,7 @@ const SPACE = /[ \t\n\r\f\v]+/y;
 const WORD = /[A-Za-z_\x80-\uffff][\w$\x80-\uffff]*/y;
 // Letters that follow a number belong to it, so `1e'` starts no escape string.
 const NUMBER =
-  /(?:\$\d+|(?:\d[\d_]*(?:\.(?!\.)[\d_]*)?|\.\d[\d_]*)(?:[eE][-+]\d+)?)(?:[A-Za-z_\x80-\uffff][\w$\x80-\uffff]*)?/y;
+  /(?:\$\d+|(?:\d[\d_]*(?:\.(?!\.)[\d_]*)?|\.\d[\d_]*)(?:[eE][-+]\d*)?)(?:(?<![-+])[A-Za-z_\x80-\uffff][\w$\x80-\uffff]*)?/y;
 const OPERATOR = /::|:=|\.\.|(?:[~!@#^&|`?+*%<>=]|-(?!-)|\/(?!\*))+/y;
 const DOLLAR_TAG = /\$(?:[A-Za-z_\x80-\uffff][\w\x80-\uffff]*)?\$/y;
 const STRING_PREFIX = /[eEbBxXnN]'|[uU]&['"]/y;

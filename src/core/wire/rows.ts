@@ -1,4 +1,4 @@
-import { concatBytes, decodeText, encodeText, toHex } from '../text';
+import { concatBytes, decodeText, toHex } from '../text';
 import { protocolError } from './errors';
 import { int16At, int32, int32At } from './messages';
 import type { Column, Rows } from './pg-client';
@@ -92,15 +92,6 @@ export const encodeRow = (cells: (Uint8Array | null)[]): Uint8Array =>
     Uint8Array.of(cells.length >> 8, cells.length),
     ...cells.flatMap((cell) => (cell ? [int32(cell.length), cell] : [int32(-1)])),
   ]);
-
-export function rowsOf(values: (string | null)[][]): Rows {
-  const rows = new WireRows([]);
-  for (const cells of values) {
-    const body = encodeRow(cells.map((cell) => (cell === null ? null : encodeText(cell))));
-    rows.add(body, 0, body.length);
-  }
-  return rows;
-}
 
 /** Takes a row of any size in pieces, and keeps only the start of each of its values. */
 export class RowCutter {

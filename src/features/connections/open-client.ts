@@ -57,7 +57,7 @@ export async function openClient(connectionId: string, database: string): Promis
   if (connectionId === LOCAL_CONNECTION_ID) {
     if (localServer.status().status !== 'running')
       throw new ConnectionError('closed', 'The local server is not running.');
-    return connectTo(localServer.connectOptions(database));
+    return localServer.connect(database);
   }
   const connection = findConnection(connectionId);
   if (!connection) throw new ConnectionError('closed', 'This connection was deleted.');

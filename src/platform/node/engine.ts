@@ -19,12 +19,13 @@ const signals = { fast: 'SIGINT', immediate: 'SIGQUIT', kill: 'SIGKILL' } as con
 /** Runs either engine's Linux build, or an installed PostgreSQL, as child processes. */
 export function createNodeEngine({ kind, prefix, version }: EngineBuild, home: string): Engine {
   let server: ChildProcess | null = null;
+  let program: ChildProcess | null = null;
   let lastExit = Promise.resolve(0);
 
-  function run(program: string, { args, logFile }: ProgramCall) {
+  function run(name: string, { args, logFile }: ProgramCall) {
     const log = openSync(logFile, 'a', 0o600);
     if (serverUid !== undefined) chownSync(logFile, serverUid, serverUid);
-    const child = spawn(...asServerUser([join(prefix, 'bin', program), ...args], home), {
+    const child = spawn(...asServerUser([join(prefix, 'bin', name), ...args], home), {
       cwd: '/',
       env: { PATH: process.env.PATH, LC_ALL: 'C', TZ: 'UTC', NODE_ENV: 'production' },
       stdio: ['pipe', log, log],
@@ -44,10 +45,11 @@ export function createNodeEngine({ kind, prefix, version }: EngineBuild, home: s
       const own = join(prefix, 'share/timezone');
       return { kind, home, version, timeZones: existsSync(own) ? own : '/usr/share/zoneinfo' };
     },
-    runToEnd(program, call, input) {
-      const { child, exit } = run(program, call);
+    runToEnd(name, call, input) {
+      const { child, exit } = run(name, call);
+      program = child;
       child.stdin?.end(input);
-      return exit;
+      return exit.finally(() => (program = null));
     },
     async launch(call) {
       const { child, exit } = run('postgres', call);
@@ -58,9 +60,9 @@ export function createNodeEngine({ kind, prefix, version }: EngineBuild, home: s
     async stop(signal) {
       const killer = join(prefix, 'bin/pg_kill');
       // As the server's own user, which may look into its processes.
-      if (signal === 'kill' && existsSync(killer))
+      if (signal === 'kill' && server && existsSync(killer))
         await promisify(execFile)(...asServerUser([killer, '-D', join(home, 'data')], home));
-      server?.kill(signals[signal]);
+      (server ?? program)?.kill(signals[signal]);
     },
     exited: () => lastExit,
   };

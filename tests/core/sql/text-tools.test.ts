@@ -1,0 +1,54 @@
+import { formatScript } from '@/core/sql/format';
+import { quoteIfNeeded } from '@/core/sql/quoting';
+import { redactPasswords } from '@/core/sql/redact';
+import { applyReplacements, findSmartPunctuation } from '@/core/sql/smart-punctuation';
+
+test.each([
+  ['select ‘a’', "select 'a'"],
+  ['select 1 —note ‘x’\n, “Name”', 'select 1 --note ‘x’\n, "Name"'],
+  ['select ‘it’s’,\u00a0‘a — b’', "select 'it’s', 'a — b'"],
+  ["select 'it’s — “fine”' -- ‘c’", "select 'it’s — “fine”' -- ‘c’"],
+  ['copy t from stdin;\n‘a’\n\\.\nselect ‘b’', "copy t from stdin;\n‘a’\n\\.\nselect 'b'"],
+])('smart punctuation in %j', (typed, fixed) => {
+  expect(applyReplacements(typed, findSmartPunctuation(typed))).toBe(fixed);
+});
+
+test.each([
+  "create role a login password 'hunter2'",
+  "alter user a with encrypted PASSWORD /* c */ E'hun\\'ter2' valid until 'infinity'",
+  'alter role a password $x$hunter2$x$',
+  "alter role a password 'hun'\n'ter2'",
+  "do $$ begin create role a password 'hunter2'; end $$",
+  "do 'begin create role a password ''hunter2''; end'",
+  "create user mapping for a server s options (user 'u', password 'hunter2')",
+  "create subscription s connection 'host=h password=hunter2' publication p",
+])('a password is removed from %j', (sql) => {
+  expect(redactPasswords(sql)).not.toMatch(/hun|ter2/);
+  expect(redactPasswords(sql)).toContain('<password removed>');
+});
+
+test('a column called password is left alone', () => {
+  const sql = "select password from users where note = 'forgot password'";
+  expect(redactPasswords(sql)).toBe(sql);
+});
+
+test('formatting moves only white space, and leaves what it cannot read', () => {
+  const text =
+    "select a,b from t where x='a  b';select 'a'\n'b';\n\\dt\ncopy t from stdin;\n1\t2\n\\.\nselect (";
+  const { replacements, skipped } = formatScript(text);
+  const formatted = applyReplacements(text, replacements);
+  expect(formatted).toContain("select\n  a,\n  b\nfrom\n  t\nwhere\n  x = 'a  b';");
+  expect(formatted).toMatch(/'a'\n\s*'b'/);
+  expect(formatted).toContain('\\dt\ncopy t from stdin;\n1\t2\n\\.\nselect (');
+  expect(skipped).toBeGreaterThan(0);
+});
+
+test('names are quoted only where they must be', () => {
+  expect(['plain_1', 'user', 'Mixed', 'a"b', '1st'].map(quoteIfNeeded)).toEqual([
+    'plain_1',
+    '"user"',
+    '"Mixed"',
+    '"a""b"',
+    '"1st"',
+  ]);
+});

@@ -48,7 +48,7 @@ export async function launchApp(options: BrowserContextOptions = {}, flags: stri
     permissions: ['clipboard-read', 'clipboard-write'],
     ...options,
   });
-  context.setDefaultTimeout(45_000);
+  context.setDefaultTimeout(Number(process.env.TUSKBENCH_PATIENCE_MS ?? 45_000));
   const page = await context.newPage();
   const faults: string[] = [];
   const checkAddress = (url: string) => {

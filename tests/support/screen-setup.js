@@ -11,5 +11,4 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('react-native-quick-crypto', () => require('node:crypto'));
 jest.mock('../../src/ui/global.css', () => ({}));

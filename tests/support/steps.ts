@@ -1,6 +1,9 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import type { Page } from 'playwright-core';
 
-import { button, sheet, text } from './app';
+import { button, launchApp, sheet, text, type App } from './app';
 
 export const sqlBox = (page: Page) => page.getByRole('textbox', { name: 'SQL' });
 
@@ -50,3 +53,28 @@ export async function fromWorkspaceMenu(page: Page, item: string) {
 }
 
 export const see = (page: Page, content: string | RegExp) => text(page, content).waitFor();
+
+/** Gives each test a fresh install. */
+export function withApp(...args: Parameters<typeof launchApp>): App {
+  const app = {} as App;
+  beforeEach(async () => void Object.assign(app, await launchApp(...args)));
+  afterEach(() => app.close());
+  return app;
+}
+
+export async function changeSetting(page: Page, name: string, value: string) {
+  await fromWorkspaceMenu(page, 'Settings');
+  await button(page, new RegExp(`^${name}`)).click();
+  await answerPrompt(page, value, 'Save');
+  await sheet(page).waitFor({ state: 'hidden' });
+  await button(page, 'Back').click();
+}
+
+export const clipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
+
+/** All that the app has stored, as text. */
+export const storedIn = (app: App, folder: 'records' | 'secrets') =>
+  readdirSync(join(app.home, folder))
+    .filter((name) => name.endsWith('.json'))
+    .map((name) => readFileSync(join(app.home, folder, name), 'utf8'))
+    .join('\n');

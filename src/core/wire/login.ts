@@ -28,6 +28,12 @@ export function startupMessage({ user, database }: ConnectOptions): Uint8Array {
   return message('', int32(PROTOCOL_3), ...parameters.map(cString));
 }
 
+/** A server that cannot start a session says so in the format of protocol 2: an E, then bare text. */
+export function refuseIfTurnedAway(chunk: Uint8Array): void {
+  const [text = ''] = stringsOf(chunk);
+  if (text.startsWith('Ecould not fork')) throw new ConnectionError('53000', text.slice(1).trim());
+}
+
 /** Answers the server's authentication requests, one after another. */
 export class Login {
   accepted = false;

@@ -5,7 +5,7 @@ import { createQueue, finishesWithin } from '../time';
 import { Decoder } from './decoder';
 import { clientMessage, codeOf, ConnectionError, protocolError } from './errors';
 import { openLink, timedOut, type Transport } from './link';
-import { Login, startupMessage } from './login';
+import { Login, refuseIfTurnedAway, startupMessage } from './login';
 import { cString, int32, int32At, message, NUL, stringsOf } from './messages';
 import { emptyOutcome, OutcomeBuilder } from './outcome-builder';
 import type {
@@ -150,6 +150,7 @@ export class WireClient implements PgClient {
         const chunk = await this.transport.sockets.read(socket).catch(() => null);
         if (this.socket !== socket) return;
         if (chunk === null) throw this.whyLost();
+        if (!this.login?.accepted) refuseIfTurnedAway(chunk);
         const { answer } = this;
         this.decoder.push(chunk);
         const { copyOut, onProgress } = answer.options;

@@ -76,8 +76,14 @@ export async function runPostgresqlSuite({
         ? ['pg_regress', 'parallel_schedule']
         : ['pg_isolation_regress', 'isolation_schedule'];
     const { stdout } = spawnSync(
-      join(stockBin(18), '../lib/pgxs/src/test', suite, driver),
+      'sh',
       [
+        // The server, which may be another user, overwrites files that psql made.
+        ...[
+          '-c',
+          'umask 0; exec "$0" "$@"',
+          join(stockBin(18), '../lib/pgxs/src/test', suite, driver),
+        ],
         ...address,
         '--user=postgres',
         `--bindir=${stockBin(18)}`,
@@ -91,7 +97,9 @@ export async function runPostgresqlSuite({
     );
     const closing = /All \d+ tests passed/.exec(stdout)?.[0];
     if (!closing)
-      throw new Error(`${stdout.replace(/^ok .*\n/gm, '')}\nThe differences are in ${output}`);
+      throw new Error(
+        `${stdout.replace(/^(ok|# parallel) .*\n/gm, '')}\nThe differences are in ${output}`,
+      );
     server.kill('SIGQUIT');
     await ended;
     rmSync(folder, { recursive: true, force: true, maxRetries: 5 });

@@ -1,8 +1,11 @@
-import { execFileSync } from 'node:child_process';
-import { chmodSync, writeFileSync } from 'node:fs';
+import { execFile, execFileSync } from 'node:child_process';
+import { chmodSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
-import { selectValue } from '@/core/wire/select';
+import { sleep } from '@/core/time';
+import { execute, selectValue } from '@/core/wire/select';
+import { connectionUrl } from '@/core/wire/url';
 import { createNodeEngine } from '@/platform/node/engine';
 import { asServerUser } from '@/platform/node/server-user';
 
@@ -14,9 +17,9 @@ import { linuxTarget, MIN_IOS } from '../../engine/one-process/target';
 import { runPostgresqlSuite } from '../../engine/suites/regress';
 import { projectRoot } from '../../tools/setup/cache';
 import { ensureDebianPackages } from '../../tools/setup/debian';
-import { freePort } from '../../tools/setup/stock-postgresql';
+import { freePort, stockBin } from '../../tools/setup/stock-postgresql';
 import { localServer } from '../support/local-server';
-import { scratchFolder } from '../support/postgres';
+import { eventually, scratchFolder } from '../support/postgres';
 
 jest.setTimeout(3_600_000);
 const runtime = join(projectRoot, 'engine/one-process/runtime');
@@ -130,6 +133,53 @@ test('with few descriptors, connections are refused and the open ones go on', as
     for (;;) sessions.push(await connect());
   }).rejects.toThrow(/open files|too many/i);
   expect(await selectValue(sessions[0], 'select count(*) > 0 from pg_proc')).toBe('t');
+});
+
+test('when its listener is closed under it, the probe restarts it, and only then', async () => {
+  const pidFile = join(scratchFolder(), 'pid');
+  writeFileSync(pidFile, '');
+  chmodSync(pidFile, 0o666);
+  const { server, connect, sql } = await serverUnder(`echo $$ > ${pidFile}`);
+  const session = await connect();
+  await session.query('create table t as select 1 as n; commit; begin; update t set n = 2');
+  expect(await server.probe()).toBe('unchanged');
+  expect(await selectValue(session, 'table t')).toBe('2');
+  process.kill(Number(readFileSync(pidFile, 'utf8')), 'SIGUSR1');
+  await eventually(async () => expect(await server.probe()).toBe('restarted'));
+  expect(await sql('table t')).toBe('1');
+});
+
+const SOAK_SECONDS = Number(process.env.TUSKBENCH_SOAK_SECONDS ?? 10);
+
+test(`${SOAK_SECONDS} s of mixed work end consistent`, async () => {
+  const { server, sql, connect } = await serverUnder('');
+  const pgbench = (...args: string[]) =>
+    promisify(execFile)(join(stockBin(18), 'pgbench'), [
+      ...args,
+      connectionUrl(server.connectOptions('postgres')),
+    ]);
+  await pgbench('-iq');
+  let running = true;
+  const load = Promise.all([
+    pgbench('-n', '-c4', '-R300', `-T${SOAK_SECONDS}`),
+    pgbench('-n', '-C', '-S', '-R10', `-T${SOAK_SECONDS}`),
+  ]).finally(() => (running = false));
+  const chores = [
+    'vacuum analyze',
+    'reindex table concurrently pgbench_accounts',
+    'checkpoint',
+    'create database d',
+    'drop database d',
+    'select count(distinct md5(aid::text)) from pgbench_accounts',
+  ];
+  const keeper = await connect();
+  while (running) for (const chore of chores) await execute(keeper, chore).then(() => sleep(500));
+  await load;
+  expect(
+    await sql(`create extension amcheck; select bt_index_parent_check('pgbench_accounts_pkey', true);
+    select (select sum(abalance) from pgbench_accounts) = all (array[(select sum(delta) from pgbench_history), (select sum(tbalance) from pgbench_tellers)])
+      and not exists (select from verify_heapam('pgbench_accounts'))`),
+  ).toBe('t');
 });
 
 describe('the link check', () => {

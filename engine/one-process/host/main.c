@@ -10,6 +10,7 @@
 #include <stdio.h>
 #include <stdlib.h>
 #include <string.h>
+#include <sys/socket.h>
 #include <sys/stat.h>
 #include <unistd.h>
 
@@ -19,8 +20,20 @@
 
 static sigset_t stop_signals;
 
+/* What iOS may do to a suspended app. */
+static void take_listeners_away(void) {
+  for (int descriptor = 3; descriptor < 1024; descriptor++) {
+    int listens = 0;
+    getsockopt(descriptor, SOL_SOCKET, SO_ACCEPTCONN, &listens, &(socklen_t){sizeof listens});
+    if (listens) shutdown(descriptor, SHUT_RDWR);
+  }
+}
+
 static void *forward_signals(void *unused) {
-  for (int number; sigwait(&stop_signals, &number) == 0;) oneproc_signal(number);
+  for (int number; sigwait(&stop_signals, &number) == 0;) {
+    if (number == SIGUSR1) take_listeners_away();
+    else oneproc_signal(number);
+  }
   return NULL;
 }
 
@@ -37,6 +50,7 @@ int main(int argc, char **argv) {
   sigaddset(&stop_signals, SIGINT);
   sigaddset(&stop_signals, SIGQUIT);
   sigaddset(&stop_signals, SIGTERM);
+  sigaddset(&stop_signals, SIGUSR1);
   pthread_sigmask(SIG_BLOCK, &stop_signals, NULL);
 
   char *input = NULL;

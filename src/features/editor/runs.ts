@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import type { NewHistoryEntry } from '@/core/history/history-log';
 import type { QueryResult } from '@/core/run/query-result';
 import { BYTE_BUDGET, changesCatalog, ScriptRun, type RunOptions } from '@/core/run/script-run';
 import { pickFile } from '@/platform/user-files';
@@ -11,7 +12,9 @@ import { poolOf, showSession } from '../workspace/sessions';
 import { noteLinkLost, noteLinkWorks } from '../workspace/store';
 import { findTab, removeTabs, saveTabs, type EditorTab } from './tabs';
 
-const REPAINT_MS = 80;
+/** The first rows paint at once; later paints thin out, since each takes time from the run. */
+const FIRST_PAINT_MS = 50;
+const SLOWEST_PAINT_MS = 500;
 
 export interface TabRun {
   id: number;
@@ -57,7 +60,10 @@ export async function runInTab(
   const session = sessionOf(tab);
   const id = ++lastId;
   let repaint: ReturnType<typeof setTimeout> | undefined;
+  let paintDelay = FIRST_PAINT_MS;
+  const unrecorded: NewHistoryEntry[] = [];
   const paint = (running: boolean) => {
+    recordHistory(unrecorded.splice(0));
     clearTimeout(repaint);
     repaint = undefined;
     if (findTab(tab.id))
@@ -72,25 +78,26 @@ export async function runInTab(
     pickFile,
     beforeDatabaseChange: () => poolOf(connectionId).releaseCatalog(),
     onResult({ status, sql, startedAt, durationMs, rowCount, error }) {
-      repaint ??= setTimeout(() => paint(true), REPAINT_MS);
+      repaint ??= setTimeout(() => {
+        paintDelay = Math.min(paintDelay * 2, SLOWEST_PAINT_MS);
+        paint(true);
+      }, paintDelay);
       if (status === 'running' || status === 'not-run') return;
       // As it was really sent, so that history never shows a write that did not happen.
       const sent = explain
         ? `EXPLAIN ${explain === 'analyze' ? '/* analyzed, then rolled back */ ' : ''}${sql}`
         : sql;
       const { database } = session.target;
-      recordHistory([
-        {
-          connectionId,
-          database,
-          sql: sent,
-          startedAt,
-          durationMs,
-          status,
-          rowCount: error ? null : rowCount,
-          errorCode: error?.code ?? null,
-        },
-      ]);
+      unrecorded.push({
+        connectionId,
+        database,
+        sql: sent,
+        startedAt,
+        durationMs,
+        status,
+        rowCount: error ? null : rowCount,
+        errorCode: error?.code ?? null,
+      });
     },
   });
 

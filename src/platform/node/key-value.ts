@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
-import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import type { KeyValueStore } from '@/core/ports/key-value';
+import { createQueue } from '@/core/time';
 
 /** A file per key, each replaced whole. */
 export function createFileKeyValueStore(directory: string): KeyValueStore {
@@ -16,23 +18,26 @@ export function createFileKeyValueStore(directory: string): KeyValueStore {
       .filter((name) => name.endsWith('.json'))
       .map((name) => JSON.parse(readFileSync(join(directory, name), 'utf8')) as [string, string]),
   );
+  const inOrder = createQueue();
 
   return {
     keys: async () => [...values.keys()],
     getMany: async (keys) => keys.map((key) => values.get(key) ?? null),
-    async setMany(entries) {
-      const unfinished = join(directory, 'unfinished');
-      for (const [key, value] of entries) {
-        writeFileSync(unfinished, JSON.stringify([key, value]), { flush: true });
-        renameSync(unfinished, fileOf(key));
-        values.set(key, value);
-      }
-    },
-    async removeMany(keys) {
-      for (const key of keys) {
-        rmSync(fileOf(key), { force: true });
-        values.delete(key);
-      }
-    },
+    setMany: (entries) =>
+      inOrder(async () => {
+        const unfinished = join(directory, 'unfinished');
+        for (const [key, value] of entries) {
+          await writeFile(unfinished, JSON.stringify([key, value]), { flush: true });
+          await rename(unfinished, fileOf(key));
+          values.set(key, value);
+        }
+      }),
+    removeMany: (keys) =>
+      inOrder(async () => {
+        for (const key of keys) {
+          await rm(fileOf(key), { force: true });
+          values.delete(key);
+        }
+      }),
   };
 }

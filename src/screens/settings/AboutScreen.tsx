@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import Scale from 'lucide-react-native/icons/scale';
 import Shield from 'lucide-react-native/icons/shield';
+import { useState } from 'react';
 
-import { Card, Notice, Page, Screen, Text } from '@/ui';
+import { Card, Notice, Page, Screen, SettingRow, Sheet, Text } from '@/ui';
 
+import licences from '../../../assets/licences.json';
 import { version } from '../../../package.json';
 
 const privacyFacts = [
@@ -14,6 +17,7 @@ const privacyFacts = [
 
 export function AboutScreen() {
   const navigation = useNavigation();
+  const [reading, setReading] = useState<(typeof licences)[number] | null>(null);
   return (
     <Screen title="About" subtitle={`Tuskbench ${version}`} onBack={navigation.goBack}>
       <Page>
@@ -32,7 +36,24 @@ export function AboutScreen() {
           title="Remote servers need sound security"
           detail="Use SSL, strong passwords and roles with only the rights that they need."
         />
+        <Card title="Licences" icon={Scale} flush>
+          {licences.map((entry) => (
+            <SettingRow
+              key={entry.name}
+              label={entry.name}
+              value={entry.licence}
+              onPress={() => setReading(entry)}
+            />
+          ))}
+        </Card>
       </Page>
+      {reading && (
+        <Sheet title={reading.name} onClose={() => setReading(null)}>
+          <Text size="secondary" selectable>
+            {reading.text}
+          </Text>
+        </Sheet>
+      )}
     </Screen>
   );
 }

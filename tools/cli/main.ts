@@ -1,11 +1,18 @@
 import { runTool } from '../setup/run';
+import { backup, restore } from './backup';
 import { complete } from './complete';
 import { UsageError } from './connection';
 import { run } from './run';
 import { serve } from './serve';
 
 /** Each gives the exit code. */
-const commands: Record<string, (args: string[]) => Promise<number>> = { serve, run, complete };
+const commands: Record<string, (args: string[]) => Promise<number>> = {
+  serve,
+  run,
+  complete,
+  backup,
+  restore,
+};
 
 const USAGE = `Usage: npm run -s cli -- COMMAND
   serve --data DIR --port N [--one-process]

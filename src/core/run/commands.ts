@@ -1,6 +1,7 @@
 import { columnsQuery } from '../catalog/columns';
 import type { ByteSource, PickedFile } from '../ports/streams';
-import { nameOf, tokenize } from '../sql/lexer';
+import { commandWords, parseCommand } from '../sql/command-line';
+import { tokenize } from '../sql/lexer';
 import { withoutByteOrderMark } from '../text-file';
 import { clientMessage, SqlError } from '../wire/errors';
 import { emptyOutcome } from '../wire/outcome-builder';
@@ -25,9 +26,7 @@ const refuse = (message: string, code = '0A000') => new SqlError(clientMessage(c
 const done = (commandTag: string): QueryOutcome => ({ ...emptyOutcome(), commandTag });
 
 async function connect(argument: string, { session }: CommandContext): Promise<QueryOutcome> {
-  const [database, role, ...rest] = [...argument.matchAll(/"(?:[^"]|"")*"|'([^']*)'|\S+/g)].map(
-    ([word, single]) => (word.startsWith('"') ? nameOf(word) : (single ?? word)),
-  );
+  const [database, role, ...rest] = commandWords(argument);
   if (rest.length > 0)
     throw refuse('\\c takes a database and a role. For another server, add a connection.');
   const given = (word: string | undefined) => (word === '-' ? undefined : word);
@@ -89,7 +88,7 @@ export async function runCommand(line: string, context: CommandContext): Promise
       'A backslash command interrupts this statement. End the statement with a semicolon first.',
       '42601',
     );
-  const [, name = '', argument = ''] = /^\\([^\s+;]*)\+?\s*([^]*?)[\s;]*$/.exec(line) ?? [];
+  const { name, argument } = parseCommand(line);
   if (name === 'c' || name === 'connect') return connect(argument, context);
   if (name.toLowerCase() === 'copy') return copy(argument, context);
   if (name === 'd' && argument && !/[*?]/.test(argument)) return describe(argument, context);

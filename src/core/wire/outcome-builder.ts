@@ -31,6 +31,9 @@ export class OutcomeBuilder implements MessageHandler {
   private noticeBytes = 0;
   private copied: Uint8Array[] = [];
   private copiedBytes = 0;
+  private packed: Uint8Array | null = null;
+  private packedStart = 0;
+  private packedEnd = 0;
 
   constructor(
     readonly options: QueryOptions,
@@ -69,7 +72,10 @@ export class OutcomeBuilder implements MessageHandler {
 
   copyData(buffer: Uint8Array, start: number, end: number, isLastPiece: boolean): void {
     if (this.options.copyOut) {
-      this.copied.push(buffer.subarray(start, end));
+      // Lines are moved together over their headers, which spares an object for each.
+      if (buffer !== this.packed) this.packInto(buffer, start);
+      buffer.copyWithin(this.packedEnd, start, end);
+      this.packedEnd += end - start;
       return;
     }
     const keptEnd = Math.min(end, start + Math.max(LONGEST_KEPT_ROW - this.copiedBytes, 0));
@@ -85,7 +91,14 @@ export class OutcomeBuilder implements MessageHandler {
 
   /** The COPY data that arrived since the last call. */
   takeCopied(): Uint8Array {
+    this.packInto(null, 0);
     return concatBytes(this.copied.splice(0));
+  }
+
+  private packInto(buffer: Uint8Array | null, start: number): void {
+    if (this.packed) this.copied.push(this.packed.subarray(this.packedStart, this.packedEnd));
+    this.packed = buffer;
+    this.packedStart = this.packedEnd = start;
   }
 
   message(type: string, body: Uint8Array): void {

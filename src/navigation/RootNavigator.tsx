@@ -2,6 +2,8 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
+import { BackupScreen } from '@/screens/backup/BackupScreen';
+import { RestoreScreen } from '@/screens/backup/RestoreScreen';
 import { ConnectionFormScreen } from '@/screens/connection-form/ConnectionFormScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { LocalServerScreen } from '@/screens/server/LocalServerScreen';
@@ -45,6 +47,8 @@ export function RootNavigator() {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Workspace" component={WorkspaceTabs} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

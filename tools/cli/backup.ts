@@ -9,7 +9,7 @@ import {
 } from 'node:fs';
 
 import { writeBackup } from '@/core/backup/backup';
-import { describeError, isAtomic, restoreFile } from '@/core/backup/restore/restore';
+import { describeError, endingOf, isAtomic, restoreFile } from '@/core/backup/restore/restore';
 import { surveyFile } from '@/core/backup/restore/survey';
 import { withSession } from '@/core/wire/select';
 import { fileAt } from '@/platform/node/user-files';
@@ -46,12 +46,6 @@ export async function backup([url, path, ...extra]: string[]): Promise<number> {
   }
 }
 
-const endings = {
-  kept: 'What ran without error was kept.',
-  undone: 'Nothing was changed.',
-  unknown: 'The link was lost during COMMIT, so the database holds all of the file or none of it.',
-};
-
 export async function restore(args: string[]): Promise<number> {
   const [url, path, ...extra] = args.filter((word) => word !== '--keep-going');
   if (!url || !path || extra.length > 0) throw new UsageError();
@@ -79,6 +73,6 @@ export async function restore(args: string[]): Promise<number> {
     return 0;
   }
   const summary = report.status === 'cancelled' ? 'Cancelled' : `Errors: ${report.errorCount}`;
-  console.error(`${summary}. ${endings[report.changes]}`);
+  console.error(`${summary}. ${endingOf[report.changes]}`);
   return 1;
 }

@@ -47,6 +47,12 @@ export interface RestoreReport {
   database: string;
 }
 
+export const endingOf = {
+  kept: 'What ran without error was kept.',
+  undone: 'Nothing was changed.',
+  unknown: 'The link was lost during COMMIT, so the database holds all of the file or none of it.',
+};
+
 export const isAtomic = (survey: Survey, stopOnError: boolean): boolean =>
   stopOnError && survey.standalone.length === 0;
 

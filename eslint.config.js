@@ -22,6 +22,10 @@ const forbid = (files, ...patterns) => ({
   ignores: ['src/platform/node/**'],
   rules: { 'no-restricted-imports': ['error', { patterns: [nodeOnly, barrels, ...patterns] }] },
 });
+const waysToCallOut = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'].map((name) => ({
+  name,
+  message: 'The app contacts nothing but the PostgreSQL servers that the user chose.',
+}));
 const missingOnHermes = { message: 'Hermes lacks it.' };
 
 module.exports = defineConfig([
@@ -44,9 +48,9 @@ module.exports = defineConfig([
   { files: ['tests/**'], rules: { '@typescript-eslint/no-explicit-any': 'off' } },
   {
     files: ['src/**'],
-    ignores: ['src/platform/node/**'],
+    ignores: ['src/platform/node/**', 'src/platform/preview-host.web.ts'],
     rules: {
-      'no-restricted-globals': ['error', 'Buffer', '__dirname', 'WebAssembly'],
+      'no-restricted-globals': ['error', 'Buffer', '__dirname', 'WebAssembly', ...waysToCallOut],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', ...missingOnHermes },

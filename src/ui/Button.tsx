@@ -33,7 +33,7 @@ export function Button({ label, variant = 'outline', small, icon, busy, ...props
   const { colors } = useTheme();
   const tone = tones[variant];
   const restingFill = tone ? 0.15 : 0;
-  const plainBorder = variant === 'outline' ? colors.field : 'transparent';
+  const plainBorder = variant === 'outline' ? tint(colors.dim, 0.28) : 'transparent';
   return (
     <Pressable
       role="button"

@@ -6,7 +6,7 @@ export const formatCountOf = (count: number, noun: string, plural = `${noun}s`):
   `${formatCount(count)} ${count === 1 ? noun : plural}`;
 
 export const formatMilliseconds = (ms: number): string =>
-  `${ms < 10 ? Number(ms.toFixed(1)) : formatCount(Math.round(ms))} ms`;
+  `${ms < 10 ? Number(ms.toFixed(ms < 1 ? 2 : 1)) : formatCount(Math.round(ms))} ms`;
 
 const BYTE_UNITS = ['B', 'kB', 'MB', 'GB', 'TB'];
 

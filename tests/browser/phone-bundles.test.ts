@@ -16,21 +16,18 @@ beforeAll(async () => {
   );
 }, 1_200_000);
 
-test.each(['android', 'ios'])(
-  'the %s bundle holds no preview or fake code, and no way to call out',
-  (platform) => {
-    const bundle = readFileSync(
-      files.find((file) => file.includes(`/js/${platform}/`))!,
-      'utf8',
-    );
-    expect(bundle.includes('PgSocket')).toBe(true);
-    expect(
-      ['preview host', '/host?token', 'FakePgClient', 'setpriv'].filter((marker) =>
-        bundle.includes(marker),
-      ),
-    ).toEqual([]);
-  },
-);
+test.each(['android', 'ios'])('the %s bundle holds no preview or fake code', (platform) => {
+  const bundle = readFileSync(
+    files.find((file) => file.includes(`/js/${platform}/`))!,
+    'utf8',
+  );
+  expect(bundle.includes('PgSocket')).toBe(true);
+  expect(
+    ['preview host', '/host?token', 'FakePgClient', 'setpriv'].filter((marker) =>
+      bundle.includes(marker),
+    ),
+  ).toEqual([]);
+});
 
 test("the editor's page keeps the app's text exact through a slow bridge, and survives being killed", async () => {
   const browser = await launchChromium();

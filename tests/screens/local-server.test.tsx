@@ -29,6 +29,7 @@ test('the native components start the server and show a refused name beside the 
   fireEvent.changeText(await screen.findByLabelText('Database name', {}, patiently), 'postgres');
   fireEvent.press(screen.getByLabelText('Create'));
   expect(await screen.findByText('database "postgres" already exists', {}, patiently)).toBeTruthy();
+  fireEvent.press(screen.getByLabelText('Cancel'));
 });
 
 test('a screen that throws shows a message, and can be tried again', () => {

@@ -17,8 +17,8 @@ export const sizes = {
 };
 
 /** `npm start`, on a data folder of the test's own. */
-async function startPreview(home: string, flags: string[]) {
-  const args = ['tools/launch.mjs', 'tools/preview/main.ts', '--data', home, ...flags];
+async function startPreview(home: string) {
+  const args = ['tools/launch.mjs', 'tools/preview/main.ts', '--data', home];
   const host = spawn(process.execPath, args, {
     cwd: projectRoot,
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -36,11 +36,11 @@ async function startPreview(home: string, flags: string[]) {
 export type App = Awaited<ReturnType<typeof launchApp>>;
 
 /** A fresh install in Chromium, on the real engine. `close` fails if the page threw or called out. */
-export async function launchApp(options: BrowserContextOptions = {}, flags: string[] = []) {
+export async function launchApp(options: BrowserContextOptions = {}, chromiumFlags: string[] = []) {
   const home = mkdtempSync(join(tmpdir(), 'tuskbench-app-'));
   chmodSync(home, 0o711);
-  let preview = await startPreview(home, flags);
-  const browser = await launchChromium();
+  let preview = await startPreview(home);
+  const browser = await launchChromium(chromiumFlags);
   const context = await browser.newContext({
     viewport: sizes.phone,
     colorScheme: 'dark',
@@ -70,7 +70,7 @@ export async function launchApp(options: BrowserContextOptions = {}, flags: stri
       await preview.stop('SIGKILL');
       await page.goto('about:blank');
       await whileClosed?.();
-      preview = await startPreview(home, flags);
+      preview = await startPreview(home);
       await page.goto(preview.url);
     },
     /** Saves .cache/screens/NAME.png. */

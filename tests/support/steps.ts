@@ -22,7 +22,14 @@ export async function openLocalWorkspace(page: Page) {
 export async function setSql(page: Page, sql: string) {
   await sqlBox(page).click();
   await page.keyboard.press('Control+a');
-  await page.keyboard.insertText(sql);
+  // As a paste: Chromium takes minutes to insert thousands of lines as typed text.
+  await sqlBox(page).evaluate((box, pasted) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.setData('text/plain', pasted);
+    box.dispatchEvent(
+      new ClipboardEvent('paste', { clipboardData, bubbles: true, cancelable: true }),
+    );
+  }, sql);
 }
 
 export async function startSql(page: Page, sql: string) {

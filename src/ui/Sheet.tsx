@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useId, type ReactNode } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,7 +40,8 @@ export function Sheet({ title, description, onClose, body = 'padded', ...sheet }
   const covered = useOpenSheets(({ ids }) => ids.includes(id) && ids.at(-1) !== id);
   useBackKey(covered ? null : onClose);
   useEffect(() => {
-    Keyboard.dismiss();
+    // React Native's own dismiss does not reach the editor's WebView.
+    void KeyboardController.dismiss();
     useOpenSheets.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useOpenSheets.setState(({ ids }) => ({ ids: ids.filter((open) => open !== id) }));
   }, [id]);

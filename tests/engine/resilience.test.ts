@@ -145,6 +145,26 @@ test('psql and pgbench work', async () => {
     await eventually(() => expect(client.isOpen).toBe(false));
   });
 
+  test('a client that stops reading loses its session', async () => {
+    const { server, connect, sql } = await localServer();
+    await server.start();
+    expect(await sql("select reset_val from pg_settings where name = 'tcp_user_timeout'")).toBe(
+      '300000',
+    );
+    const client = await connect();
+    await execute(client, 'set tcp_user_timeout = 500');
+    const copyOut = { write: () => new Promise<void>(() => {}) };
+    client
+      .query('copy (select generate_series(1, 1000000000)) to stdout', { copyOut })
+      .catch(() => {});
+    await eventually(async () =>
+      expect(
+        await sql(`select count(*) from pg_stat_activity where pid = ${client.backendPid}`),
+      ).toBe('0'),
+    );
+    await client.close();
+  });
+
   test('the work of a client that vanished is given up', async () => {
     const { server, connect, sql } = await localServer();
     await server.start();

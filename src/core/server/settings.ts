@@ -36,7 +36,7 @@ const defaults: Settings = {
 };
 
 const defaultsByEngine: Record<EngineKind, Settings> = {
-  'multi-process': { client_connection_check_interval: '2s' },
+  'multi-process': { client_connection_check_interval: '2s', tcp_user_timeout: '5min' },
   'one-process': {
     max_parallel_workers_per_gather: 0,
     max_parallel_maintenance_workers: 0,

@@ -20,7 +20,10 @@ export function redactPasswords(sql: string): string {
   let afterKeyword = false;
   for (const { kind, start, end } of tokenize(sql)) {
     const written = sql.slice(start, end);
-    if (kind === 'string') {
+    // A password in the wrong quotes is a syntax error, but still a secret.
+    const isMisquoted =
+      afterKeyword && /^["‘“]/.test(written) && /^\s*(create|alter)\s+(role|user)\b/i.test(sql);
+    if (kind === 'string' || isMisquoted) {
       redacted +=
         sql.slice(copiedUpTo, start) + (afterKeyword ? PLACEHOLDER : redactWithin(written));
       copiedUpTo = end;

@@ -1,7 +1,8 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useDeferredValue, useEffect, useReducer } from 'react';
 import { ScrollView } from 'react-native';
 
 import { noMetadata } from '@/core/catalog/metadata';
+import { catchUp } from '@/core/sql/completion/statement-start';
 import { suggest, type SuggestionKind } from '@/core/sql/completion/suggest';
 import { keepMetadataFresh, metadataKey, useMetadata } from '@/features/completion/store';
 import { findTab } from '@/features/editor/tabs';
@@ -11,6 +12,7 @@ import { Tappable, Text, useTheme, type ColorName } from '@/ui';
 import { bridge } from './editor-actions';
 
 const SHOWN = 16;
+const NONE = { from: 0, to: 0, suggestions: [] };
 const kindColors: Partial<Record<SuggestionKind, ColorName>> = {
   keyword: 'keyword',
   function: 'function',
@@ -27,9 +29,16 @@ export function SuggestionStrip() {
   useEffect(() => {
     if (tab) void keepMetadataFresh(tab.connectionId, tab.database);
   }, [tab]);
+  // The first look at a long script is spread over several frames, so that typing never waits.
+  const [, retry] = useReducer((attempts: number) => attempts + 1, 0);
+  const ready = !tab || catchUp(tab.sql, tab.cursor);
+  useEffect(() => {
+    const timer = ready ? undefined : setTimeout(retry);
+    return () => clearTimeout(timer);
+  });
   if (!tab) return null;
 
-  const { from, to, suggestions } = suggest(tab.sql, tab.cursor, metadata);
+  const { from, to, suggestions } = ready ? suggest(tab.sql, tab.cursor, metadata) : NONE;
   function accept(kind: SuggestionKind, text: string) {
     if (!tab || findTab(tab.id)?.sql !== tab.sql) return;
     const ending =

@@ -1,4 +1,4 @@
-import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
 
 import type { QueryResult } from '@/core/run/query-result';
@@ -52,7 +52,7 @@ async function runChosen(reach: Reach, explain?: 'plan' | 'analyze'): Promise<vo
   if (!chosen) return;
   const { tab, sql, start } = chosen;
   const go = (text: string) => {
-    if (Keyboard.isVisible()) bridge.post({ type: 'command', name: 'blur' });
+    if (KeyboardController.isVisible()) bridge.post({ type: 'command', name: 'blur' });
     const tabText = tab.sql.slice(0, start) + text + tab.sql.slice(start + sql.length);
     void runInTab(tab, text, { explain, source: { offset: start, text: tabText } });
   };

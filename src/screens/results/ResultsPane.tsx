@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Table from 'lucide-react-native/icons/table';
 import { useEffect, useRef, useState } from 'react';
@@ -49,7 +50,7 @@ export function ResultsPane({ run, ...actions }: ResultsPaneProps) {
   useEffect(() => {
     if (listReady && errorIndex > 0) jump(errorIndex);
   }, [listReady, errorIndex]);
-  useBackKey(expanded === null ? null : () => setExpanded(null));
+  useBackKey(useIsFocused() && expanded !== null ? () => setExpanded(null) : null);
 
   if (!run)
     return (

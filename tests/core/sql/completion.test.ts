@@ -74,6 +74,12 @@ test.each([
   expect(at(text)).toEqual(all);
 });
 
+test('an edit far above the cursor in a long script is noticed', () => {
+  const filler = 'select 1;\n'.repeat(5000);
+  expect(at(`${filler}select a.| from author a`)).toEqual(['id', 'name']);
+  expect(at(`select $$${filler.slice(9)}select a.| from author a`)).toEqual([]);
+});
+
 test('every prefix of real queries gets a replaceable range around the cursor', () => {
   for (const script of [SAMPLE_QUERIES, ...snippets.map(({ sql }) => sql)]) {
     for (let cursor = 0; cursor <= script.length; cursor++) {

@@ -17,6 +17,8 @@ test.each([
   "create role a login password 'hunter2'",
   "alter user a with encrypted PASSWORD /* c */ E'hun\\'ter2' valid until 'infinity'",
   'alter role a password $x$hunter2$x$',
+  'alter role a password "hunter2"',
+  'create user a password ‘hunter2’',
   "alter role a password 'hun'\n'ter2'",
   "do $$ begin create role a password 'hunter2'; end $$",
   "do 'begin create role a password ''hunter2''; end'",

@@ -1,6 +1,6 @@
 import { reservedWords } from '../keywords';
 import { nameOf, tokenize, type Token } from '../lexer';
-import { nextScriptPiece } from '../splitter';
+import { statementStart } from './statement-start';
 
 /** A token, or a parenthesised group of them. */
 export interface Item {
@@ -22,21 +22,6 @@ export interface Level {
 const MAX_BEFORE = 50_000;
 const MAX_AFTER = 5000;
 const MAX_DEPTH = 100;
-
-let settledPrefix = '';
-
-/** While the text above is unchanged, the search resumes where it ended at the last keystroke. */
-function statementStart(text: string, cursor: number): number | null {
-  let from =
-    settledPrefix.length <= cursor && text.startsWith(settledPrefix) ? settledPrefix.length : 0;
-  for (let piece; (piece = nextScriptPiece(text, from)); from = piece.next) {
-    if (piece.copyRows && piece.end < cursor && cursor <= piece.next) return null;
-    const endsAtSemicolon = piece.kind === 'sql' && piece.complete;
-    if (piece.next > cursor || (piece.next === cursor && !endsAtSemicolon)) break;
-  }
-  settledPrefix = text.slice(0, from);
-  return from;
-}
 
 function itemOf(sql: string, { kind, start, end }: Token): Item {
   const written = sql.slice(start, end);

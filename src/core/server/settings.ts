@@ -11,6 +11,8 @@ type Settings = Record<string, string | number>;
 const defaults: Settings = {
   max_connections: 20,
   superuser_reserved_connections: 2,
+  // A restore holds about six locks for each table until it commits.
+  max_locks_per_transaction: 256,
   shared_buffers: '32MB',
   work_mem: '16MB',
   min_dynamic_shared_memory: '8MB',

@@ -30,6 +30,7 @@ test('a backup cut at any byte is refused', async () => {
 
 test.each([
   ['a newer format', whole.replace('version: 1', 'version: 2'), /Update the app/],
+  ['a file with CR alone', whole.replaceAll('\n', '\r'), /CR alone/],
   ['an archive', 'PGDMP\x01\x10', /pg_restore/],
   ['gzip', Uint8Array.of(0x1f, 0x8b, 8, 0), /gzip/],
   ['UTF-16', Buffer.from('\ufeffselect 1', 'utf16le'), /UTF-16/],

@@ -1,5 +1,5 @@
 import type { PgClient } from '../../wire/pg-client';
-import { selectRecords } from '../../wire/select';
+import { execute, selectRecords } from '../../wire/select';
 import { majorVersion } from '../long-job';
 import { keyOf, type DumpObject, type Rank } from './dump-object';
 
@@ -88,6 +88,14 @@ export class Catalog {
   /** OIDs arrive as strings. */
   select<Row>(query: string): Promise<Row[]> {
     return selectRecords(this.client, query);
+  }
+
+  /** Gives back the locks that the query took, of which a server has only so many. */
+  async selectAndUnlock<Row>(query: string): Promise<Row[]> {
+    await execute(this.client, 'SAVEPOINT unlocked');
+    const rows = await this.select<Row>(query);
+    await execute(this.client, 'ROLLBACK TO unlocked; RELEASE unlocked');
+    return rows;
   }
 
   async read<Row = object>(family: Family): Promise<Read<Row>[]> {

@@ -4,8 +4,12 @@ import type { Column } from './columns';
 import { keyOf, type DumpObject } from './dump-object';
 
 const LARGE_OBJECT_PIECE_BYTES = 256 * 1024;
+const SEQUENCES_AT_ONCE = 100;
 
 interface HolderRow {
+  oid: string;
+  name: string;
+  schema: string;
   isSequence: boolean;
   /** The WHERE clause by which an extension tells the user's rows from its own. */
   condition: string | null;
@@ -34,7 +38,7 @@ const TARGET = `
     JOIN pg_opclass class ON class.oid = ANY (p.partclass) AND class.opcname = 'enum_ops')
   THEN pg_partition_root(o.oid) ELSE o.oid::regclass END`;
 
-function rowsOf(name: string, holder: HolderRow, columns: Column[]) {
+function rowsOf({ name, ...holder }: HolderRow, columns: Column[]) {
   const stored = columns.flatMap((column) => (column.generated ? [] : column.name)).join(', ');
   const list = stored && ` (${stored})`;
   const source = holder.condition
@@ -46,30 +50,49 @@ function rowsOf(name: string, holder: HolderRow, columns: Column[]) {
   };
 }
 
+/** The arguments of setval for each sequence, by OID. */
+async function readPositions(
+  catalog: Catalog,
+  sequences: HolderRow[],
+): Promise<Map<string, string>> {
+  const positions = new Map<string, string>();
+  for (let first = 0; first < sequences.length; first += SEQUENCES_AT_ONCE) {
+    const queries = sequences
+      .slice(first, first + SEQUENCES_AT_ONCE)
+      .map(
+        ({ oid, name }) =>
+          `SELECT '${oid}' AS oid, last_value || ', ' || is_called AS position FROM ${name}`,
+      );
+    const rows = await catalog.selectAndUnlock<{ oid: string; position: string }>(
+      queries.join(' UNION ALL '),
+    );
+    for (const { oid, position } of rows) positions.set(oid, position);
+  }
+  return positions;
+}
+
 export async function readContents(
   catalog: Catalog,
   columnsOf: (relation: string) => Column[],
   inScope: (schema: string) => boolean,
 ): Promise<DumpObject[]> {
-  const holders = await catalog.select<HolderRow & { oid: string; name: string; schema: string }>(`
+  const holders = await catalog.select<HolderRow>(`
     SELECT o.oid, o.oid::regclass AS name, home.nspname AS schema, o.relkind = 'S' AS "isSequence",
       config.condition, ${TARGET} AS target, o.relpages * current_setting('block_size')::int8 AS bytes
     FROM ${HOLDERS} AND o.relkind IN ('r', 'S')`);
-  return Promise.all(
-    holders
-      .filter(({ schema }) => inScope(schema))
-      .map(async ({ oid, name, schema, ...holder }): Promise<DumpObject> => {
-        const base = { key: `contents:${oid}`, name, schema, needs: [keyOf('pg_class', oid)] };
-        if (!holder.isSequence) {
-          return { ...base, rank: 'rows', kind: 'TABLE', ...rowsOf(name, holder, columnsOf(oid)) };
-        }
-        const [state] = await catalog.select<{ position: string }>(
-          `SELECT last_value || ', ' || is_called AS position FROM ${name}`,
-        );
-        const sql = `SELECT pg_catalog.setval(${quoteLiteral(name)}, ${state?.position});`;
-        return { ...base, rank: 'position', kind: 'SEQUENCE', sql };
-      }),
+  const chosen = holders.filter(({ schema }) => inScope(schema));
+  const positions = await readPositions(
+    catalog,
+    chosen.filter(({ isSequence }) => isSequence),
   );
+  return chosen.map((holder): DumpObject => {
+    const { oid, name, schema } = holder;
+    const base = { key: `contents:${oid}`, name, schema, needs: [keyOf('pg_class', oid)] };
+    if (!holder.isSequence)
+      return { ...base, rank: 'rows', kind: 'TABLE', ...rowsOf(holder, columnsOf(oid)) };
+    const sql = `SELECT pg_catalog.setval(${quoteLiteral(name)}, ${positions.get(oid)});`;
+    return { ...base, rank: 'position', kind: 'SEQUENCE', sql };
+  });
 }
 
 export async function readLargeObjects(catalog: Catalog): Promise<DumpObject[]> {

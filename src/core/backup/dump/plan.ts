@@ -55,10 +55,13 @@ async function readObjects(catalog: Catalog, scope: Scope): Promise<DumpObject[]
     ].map((read) => read(catalog)),
     readTables(catalog, columnsOf),
     readViews(catalog, columnsOf),
-    scope.includeData ? readContents(catalog, columnsOf, (name) => isInScope(scope, name)) : [],
-    scope.includeData ? readLargeObjects(catalog) : [],
   ]);
-  return families.flat();
+  if (!scope.includeData) return families.flat();
+  return [
+    ...families.flat(),
+    ...(await readContents(catalog, columnsOf, (name) => isInScope(scope, name))),
+    ...(await readLargeObjects(catalog)),
+  ];
 }
 
 const describe = ({ kind, name }: DumpObject) => `${kind.toLowerCase()} ${name}`;

@@ -23,6 +23,9 @@ export function withUnixLineEndings(source: ByteSource): ByteSource {
 
       const firstNewline = chunk.indexOf(NEWLINE);
       if (firstNewline >= 0) isWindows ??= chunk[firstNewline - 1] === RETURN;
+      else if (isWindows === undefined && chunk.subarray(0, -1).includes(RETURN)) {
+        throw new Error('The lines of this file end in CR alone. Save it with LF or CRLF.');
+      }
       if (isWindows === false) return chunk;
 
       const kept = chunk.slice();

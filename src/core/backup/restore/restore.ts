@@ -221,6 +221,9 @@ class Restore {
       if (statement.split) await this.blameOneOf(statement.split(), outcome);
       throw new SqlError(outcome.error);
     }
+    if (outcome.commandTag === 'ROLLBACK' && /^(commit|end)\b/.test(statement.lead)) {
+      throw refuse('40000', 'An error inside this transaction rolled all of it back.');
+    }
     if (transaction && client.transactionStatus !== 'open') {
       throw refuse('2D000', 'This statement ends the transaction of the restore.');
     }

@@ -46,6 +46,7 @@ export class ScriptReader {
   private line = 1;
   private ended = false;
   private unreadRows: ByteSource | undefined;
+  private isWithinRow = false;
   private backslashQuotes = false;
   private twoByteCharacter: RegExp | undefined;
 
@@ -104,10 +105,10 @@ export class ScriptReader {
     const left = this.bytes.subarray(this.at);
     if (left.length > MAX_PIECE_MEGABYTES * 2 ** 20) {
       throw new ScriptError(
-        `The statement or row at line ${this.line} is longer than ${MAX_PIECE_MEGABYTES} MB. A quote may be left open there.`,
+        `The statement at line ${this.line} is longer than ${MAX_PIECE_MEGABYTES} MB. A quote may be left open there.`,
       );
     }
-    const chunks = [left];
+    const chunks = left.length > 0 ? [left] : [];
     for (let added = 0; added <= left.length && !this.ended;) {
       const chunk = await this.source.read();
       if (chunk) chunks.push(chunk);
@@ -115,7 +116,7 @@ export class ScriptReader {
       added += chunk?.length ?? 0;
       this.bytesRead += chunk?.length ?? 0;
     }
-    this.bytes = concatBytes(chunks);
+    this.bytes = chunks.length === 1 ? chunks[0]! : concatBytes(chunks);
     this.text = null;
     this.at = 0;
   }
@@ -174,7 +175,7 @@ export class ScriptReader {
         if (isOver) break;
         if (this.ended) {
           throw new ScriptError(
-            `The file is cut short: the rows of the COPY at line ${copyLine} do not end with "\\.".`,
+            `The file is cut short or damaged: no line with only "\\." ends the rows of the COPY at line ${copyLine}.`,
           );
         }
         await this.readMore();
@@ -186,19 +187,24 @@ export class ScriptReader {
     return (this.unreadRows = { read: () => inOrder(read) });
   }
 
-  /** Moves past the whole lines in the window. True when it stopped at the line "\.". */
+  /** Moves past the rows in the window. True when it stopped at the line "\.". */
   private passRows(): boolean {
     const { bytes } = this;
-    let { at, line } = this;
+    let { at, line, isWithinRow } = this;
     let isEnd = false;
-    for (let newline; ; at = newline + 1, line++) {
-      newline = bytes.indexOf(NEWLINE, at);
-      if (bytes[at] === BACKSLASH && bytes[at + 1] === FULL_STOP) {
+    for (;;) {
+      const newline = bytes.indexOf(NEWLINE, at);
+      if (bytes[at] === BACKSLASH && bytes[at + 1] === FULL_STOP && !isWithinRow) {
         isEnd = newline === at + 2 || (this.ended && bytes.length === at + 2);
       }
       if (isEnd || newline < 0) break;
+      at = newline + 1;
+      line++;
+      isWithinRow = false;
     }
-    this.at = at;
+    // The start of a row is held back only while it could still be that line.
+    this.isWithinRow = !isEnd && (isWithinRow || bytes.length - at > 2);
+    this.at = this.isWithinRow ? bytes.length : at;
     this.line = line;
     return isEnd;
   }

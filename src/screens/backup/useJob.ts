@@ -31,18 +31,16 @@ export function useJob(): Job {
     async run(activity, work) {
       if (running.current) return undefined;
       const { signal } = (running.current = new AbortController());
-      let drawnAt = 0;
-      const onProgress = (latest: JobProgress) => {
-        if (Date.now() - drawnAt < REDRAW_MS || running.current?.signal !== signal) return;
-        drawnAt = Date.now();
-        setProgress(latest);
-      };
+      let latest: JobProgress = { activity, bytes: 0 };
+      const onProgress = (reported: JobProgress) => void (latest = reported);
+      const redraw = setInterval(() => setProgress(latest), REDRAW_MS);
       setFailure(null);
-      setProgress({ activity, bytes: 0 });
+      setProgress(latest);
       const result = await work({ signal, onProgress }).catch((cause: unknown) => {
         if (!signal.aborted) setFailure(describeFailure(cause));
         return undefined;
       });
+      clearInterval(redraw);
       running.current = null;
       setProgress(null);
       return result;

@@ -80,21 +80,31 @@ export function Field({ hint, error, className = '', ...input }: FieldProps) {
   );
 }
 
-interface SearchFieldProps {
+interface SearchBarProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  /** An icon button at the right. */
+  children?: ReactNode;
 }
 
-export function SearchField(props: SearchFieldProps) {
-  const clear = () => props.onChangeText('');
+/** The strip above a list. */
+export function SearchBar({ children, ...input }: SearchBarProps) {
+  const clear = () => input.onChangeText('');
   return (
-    <Input
-      icon={Search}
-      placeholder={props.label}
-      returnKeyType="search"
-      trailing={props.value !== '' && <IconButton icon={X} label="Clear search" onPress={clear} />}
-      {...props}
-    />
+    <View className="flex-row items-center border-b border-border px-1 py-2">
+      <View className="flex-1 px-2">
+        <Input
+          icon={Search}
+          placeholder={input.label}
+          returnKeyType="search"
+          trailing={
+            input.value !== '' && <IconButton icon={X} label="Clear search" onPress={clear} />
+          }
+          {...input}
+        />
+      </View>
+      {children}
+    </View>
   );
 }

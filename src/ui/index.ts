@@ -8,7 +8,7 @@ export { confirm, prompt, showMenu } from './dialogs';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Fact } from './Fact';
-export { Field, SearchField } from './Field';
+export { Field, SearchBar } from './Field';
 export * from './format';
 export { Header } from './Header';
 export { Icon } from './Icon';

@@ -28,6 +28,8 @@ export interface ClusterHost {
 export const complaintIn = (log: string): string =>
   [...log.matchAll(/(?:FATAL|PANIC|error): +(.+)/g)].at(-1)?.[1] ?? 'the log does not say why';
 
+export const blamesFullDisk = (log: string): boolean => log.includes('No space left on device');
+
 /** The data directory and the files beside it, and the programs that work on them. */
 export class Cluster {
   private readonly data: string;

@@ -1,12 +1,12 @@
 import { errorMessage } from '../error-message';
 import type { PasswordVault } from '../ports/secrets';
 import { toHex } from '../text';
-import { createQueue, finishesWithin, sleep } from '../time';
+import { createQueue, finishesWithin } from '../time';
 import { codeOf } from '../wire/errors';
 import type { ConnectOptions, PgClient } from '../wire/pg-client';
 import { withSession } from '../wire/select';
 import { CONNECT_TIMEOUT_MS } from '../wire/url';
-import { Cluster, complaintIn, type ClusterHost } from './cluster';
+import { blamesFullDisk, Cluster, type ClusterHost } from './cluster';
 import { createDatabase, dropDatabase } from './databases';
 import {
   requireFreeSpace,
@@ -15,15 +15,10 @@ import {
   type LocalServer,
   type LocalServerState,
 } from './local-server';
+import { launchOnFreePort, shutDown } from './process';
 import { OWNER } from './settings';
 
 export const LOCAL_CONNECTION_ID = 'local';
-const PORTS_TO_TRY = 50;
-const STOP_STEPS = [
-  ['fast', 10_000],
-  ['immediate', 3000],
-  ['kill', 5000],
-] as const;
 
 export interface SupervisorHost extends ClusterHost {
   vault: PasswordVault;
@@ -92,7 +87,7 @@ export class Supervisor implements LocalServer {
     this.starting = null;
     if (this.state.status !== 'stopped') this.update({ status: 'stopping' });
     return this.inOrder(async () => {
-      await this.shutDown().catch((cause) => Promise.reject(this.fail(cause)));
+      await shutDown(this.host.engine).catch((cause) => Promise.reject(this.fail(cause)));
       this.update({
         status: 'stopped',
         lastError: null,
@@ -217,11 +212,19 @@ export class Supervisor implements LocalServer {
         step: 'Preparing the server',
       });
       const cluster = await this.cluster();
-      if (remedy && remedy.kind !== 'use-password') await this.shutDown();
+      if (remedy && remedy.kind !== 'use-password') await shutDown(this.host.engine);
       this.password = (await this.host.vault.read(LOCAL_CONNECTION_ID)) ?? '';
       if (!(await this.host.engine.isRunning())) {
         await this.prepare(cluster, remedy);
-        await this.launchOnFreePort(cluster, giveWayToStop);
+        await launchOnFreePort(
+          cluster,
+          this.host.engine,
+          this.host.firstPort ?? stoppedState.port,
+          (step) => {
+            giveWayToStop();
+            if (this.state.status === 'starting' && step !== this.state.step) this.update({ step });
+          },
+        );
       }
       this.update(await cluster.runningServer());
       this.watchForExit(stops);
@@ -256,40 +259,6 @@ export class Supervisor implements LocalServer {
     await (exists ? cluster.resetOwner(this.password) : cluster.create(this.password));
   }
 
-  /** Readiness comes from our own log, so that nothing is sent to a stranger who holds the port. */
-  private async launchOnFreePort(cluster: Cluster, giveWayToStop: () => void): Promise<void> {
-    const { engine, firstPort = stoppedState.port } = this.host;
-    for (let port = firstPort; port < firstPort + PORTS_TO_TRY; port++) {
-      giveWayToStop();
-      if (port > firstPort) await cluster.restartLog();
-      await cluster.launch(port);
-      for (let waited = 0, alive = true; alive; waited++) {
-        await sleep(Math.min(1 + (waited >> 4), 100));
-        giveWayToStop();
-        alive = await engine.isRunning();
-        const log = await cluster.log();
-        if (alive && log.includes('database system is ready to accept connections')) return;
-        const step = log.includes('automatic recovery')
-          ? 'Recovering from the last shutdown'
-          : 'Starting PostgreSQL';
-        if (this.state.status === 'starting' && step !== this.state.step) this.update({ step });
-      }
-      const log = await cluster.log();
-      if (!log.includes('could not bind'))
-        throw await this.whyItEnded(cluster, log, 'The server could not start');
-    }
-    throw new ServerFailure(
-      'other',
-      `Ports ${firstPort} to ${firstPort + PORTS_TO_TRY - 1} are all in use.`,
-    );
-  }
-
-  private async whyItEnded(cluster: Cluster, log: string, what: string): Promise<ServerFailure> {
-    const message = `${what}: ${complaintIn(log)}.`;
-    if (log.includes('No space left on device')) return new ServerFailure('space', message);
-    return new ServerFailure((await cluster.hasOwnSettings()) ? 'settings' : 'other', message);
-  }
-
   private async logIn(cluster: Cluster, newPassword: string | null): Promise<void> {
     this.password = newPassword ?? this.password;
     try {
@@ -304,8 +273,8 @@ export class Supervisor implements LocalServer {
 
   private watchForExit(stops: number): void {
     const report = async () => {
-      if (this.stops !== stops || this.starting) return;
-      const isFull = (await this.logTail()).slice(-4000).includes('No space left on device');
+      const isFull = blamesFullDisk((await this.logTail()).slice(-4000));
+      if ((await this.host.engine.isRunning()) || this.stops !== stops || this.starting) return;
       this.fail(
         isFull
           ? new ServerFailure(
@@ -323,18 +292,5 @@ export class Supervisor implements LocalServer {
       .exited()
       .then(report)
       .catch(() => undefined);
-  }
-
-  private async shutDown(): Promise<void> {
-    const { engine } = this.host;
-    for (const [signal, patienceMs] of STOP_STEPS) {
-      if (!(await engine.isRunning())) return;
-      await engine.stop(signal);
-      if (await finishesWithin(patienceMs, engine.exited())) return;
-    }
-    throw new ServerFailure(
-      'other',
-      'A statement that cannot be interrupted keeps the server from stopping. Close the app to end it; committed data is safe.',
-    );
   }
 }

@@ -3,7 +3,8 @@ import { ScrollView } from 'react-native';
 
 import { noMetadata } from '@/core/catalog/metadata';
 import { catchUp } from '@/core/sql/completion/statement-start';
-import { suggest, type SuggestionKind } from '@/core/sql/completion/suggest';
+import type { SuggestionKind } from '@/core/sql/completion/ranking';
+import { suggest } from '@/core/sql/completion/suggest';
 import { keepMetadataFresh, metadataKey, useMetadata } from '@/features/completion/store';
 import { findTab } from '@/features/editor/tabs';
 import { useActiveTab } from '@/features/workspace/store';

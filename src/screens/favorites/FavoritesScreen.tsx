@@ -19,7 +19,7 @@ import {
   ListRow,
   oneLine,
   reportFailure,
-  SearchField,
+  SearchBar,
   showMenu,
 } from '@/ui';
 
@@ -65,9 +65,7 @@ export function FavoritesScreen() {
 
   return (
     <View className="flex-1">
-      <View className="border-b border-border px-3 py-2">
-        <SearchField label="Search favorites" value={search} onChangeText={setSearch} />
-      </View>
+      <SearchBar label="Search favorites" value={search} onChangeText={setSearch} />
       <FlashList
         data={shown}
         keyExtractor={({ id }) => id}

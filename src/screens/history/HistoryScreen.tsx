@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { clearHistory } from '@/features/history/store';
-import { Button, confirm, EmptyState, IconButton, Loading, reportFailure, SearchField } from '@/ui';
+import { Button, confirm, EmptyState, IconButton, Loading, reportFailure, SearchBar } from '@/ui';
 
 import { HistoryRow } from './HistoryRow';
 import { useHistoryEntries } from './useHistoryEntries';
@@ -61,17 +61,14 @@ export function HistoryScreen() {
 
   return (
     <View className="flex-1">
-      <View className="flex-row items-center gap-1 border-b border-border py-2 pl-3 pr-1">
-        <View className="flex-1">
-          <SearchField label="Search history" value={search} onChangeText={setSearch} />
-        </View>
+      <SearchBar label="Search history" value={search} onChangeText={setSearch}>
         <IconButton
           icon={Trash}
           label="Clear history"
           disabled={entries.length === 0 && search === ''}
           onPress={confirmClear}
         />
-      </View>
+      </SearchBar>
       {content()}
     </View>
   );

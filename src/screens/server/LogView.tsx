@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { localServer } from '@/features/server/store';
-import { Await, copyText, EmptyState, IconButton, SearchField, Text, useLoaded } from '@/ui';
+import { Await, copyText, EmptyState, IconButton, SearchBar, Text, useLoaded } from '@/ui';
 
 function toneOf(line: string) {
   if (/ (ERROR|FATAL|PANIC): /.test(line)) return 'danger';
@@ -21,17 +21,14 @@ export function LogView() {
     .filter((line) => line !== '' && line.toLowerCase().includes(wanted));
   return (
     <View className="flex-1">
-      <View className="flex-row items-center gap-1 border-b border-border py-2 pl-3 pr-1">
-        <View className="flex-1">
-          <SearchField label="Search the log" value={search} onChangeText={setSearch} />
-        </View>
+      <SearchBar label="Search the log" value={search} onChangeText={setSearch}>
         <IconButton
           icon={Copy}
           label="Copy the log"
           disabled={lines.length === 0}
           onPress={() => copyText(lines.join('\n'))}
         />
-      </View>
+      </SearchBar>
       <Await loaded={log} what="the log">
         {() =>
           lines.length === 0 ? (

@@ -1,7 +1,7 @@
 import type { Connection, ConnectionDraft } from '@/core/connection';
 
 import { removeMetadataOf } from '../completion/store';
-import { removeTabsOf } from '../editor/tabs';
+import { removeTabsOf, showTabIn } from '../editor/tabs';
 import { removeHistoryOf } from '../history/store';
 import { newId, vault } from '../services';
 import { closeSessions } from '../workspace/sessions';
@@ -18,6 +18,7 @@ export async function saveConnection(
   forgetTypedPassword(connection.id);
   // Open sessions still lead to the server as it was described before.
   await closeSessions(connection.id);
+  if (earlier && earlier.database !== draft.database) showTabIn(connection.id, draft.database);
 }
 
 export async function duplicateConnection(original: Connection): Promise<void> {

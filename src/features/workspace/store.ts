@@ -53,7 +53,7 @@ async function firstLocalDatabase(): Promise<string> {
   return names.includes('postgres') ? 'postgres' : (names[0] ?? 'postgres');
 }
 
-async function connect(connectionId: string): Promise<void> {
+async function connect(connectionId: string) {
   const connection = findConnection(connectionId);
   if (connectionId === LOCAL_CONNECTION_ID) await localServer.start();
   const homeDatabase = connection?.database ?? (await firstLocalDatabase());
@@ -63,19 +63,13 @@ async function connect(connectionId: string): Promise<void> {
     homeDatabase,
     async (client) => (await execute(client, '')) && client.encrypted,
   );
-  useWorkspace.setState({
-    connectionId,
-    homeDatabase,
-    encrypted,
-    link: 'connected',
-    failure: null,
-  });
+  return { connectionId, homeDatabase, encrypted, link: 'connected' as const, failure: null };
 }
 
 /** Connects, and shows a tab in `database` if one is named. Rejects with the reason when it cannot. */
 export async function openWorkspace(connectionId: string, database?: string): Promise<void> {
   forgetTypedPassword(connectionId);
-  await connect(connectionId);
+  useWorkspace.setState(await connect(connectionId));
   if (database !== undefined) showTabIn(connectionId, database);
   else if (!activeTab()) addTab({ connectionId, database: useWorkspace.getState().homeDatabase });
   const connection = findConnection(connectionId);
@@ -90,9 +84,12 @@ export async function reconnect(): Promise<void> {
   const { connectionId, link } = useWorkspace.getState();
   if (link === 'connecting') return;
   useWorkspace.setState({ link: 'connecting' });
-  await connect(connectionId).catch((cause) =>
-    useWorkspace.setState({ link: 'lost', failure: errorMessage(cause) }),
-  );
+  const outcome = await connect(connectionId).catch((cause) => ({
+    link: 'lost' as const,
+    failure: errorMessage(cause),
+  }));
+  // The user may have opened another connection meanwhile.
+  if (useWorkspace.getState().connectionId === connectionId) useWorkspace.setState(outcome);
 }
 
 export function noteLinkWorks(connectionId: string): void {

@@ -34,22 +34,6 @@ export async function pickFile(): Promise<PickedFile | null> {
   };
 }
 
-async function copyInto(folder: Directory, file: File, mimeType: string): Promise<void> {
-  const target = folder.createFile(file.name, mimeType);
-  try {
-    const [source, handle] = [reader(file), target.open(FileMode.WriteOnly)];
-    try {
-      for (let chunk; (chunk = await source.read());) handle.writeBytes(chunk);
-    } finally {
-      source.close();
-      handle.close();
-    }
-  } catch (cause) {
-    remove(target);
-    throw cause;
-  }
-}
-
 export function createOutgoingFile(name: string, mimeType: string): OutgoingFile {
   const file = new File(outgoing(), name);
   file.create({ intermediates: true, overwrite: true });
@@ -66,7 +50,7 @@ export function createOutgoingFile(name: string, mimeType: string): OutgoingFile
       const folder = await Directory.pickDirectoryAsync().catch((cause: Error) =>
         /cancel/i.test(cause.message) ? null : Promise.reject(cause),
       );
-      if (folder) await copyInto(folder, file, mimeType);
+      if (folder) await file.copy(folder, { overwrite: true });
       return folder !== null;
     },
     share: () => shareAsync(file.uri, { mimeType }),

@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { decodeFrame, encodeFrame, type HostCall } from '@/platform/preview-protocol';
+
 import { button, chooseFromMenu, sheet } from '../support/app';
 import {
   cells,
@@ -87,4 +89,22 @@ test('a script is restored after its warnings: not at all, or with a report of i
   await button(page, 'Open database').click();
   await runSql(page, 'select current_database(), n from t');
   expect(await cells(page)).toEqual(['shop', '7']);
+});
+
+test('a restore is blocked under 100 MB of free storage', async () => {
+  const { page } = app;
+  await page.routeWebSocket(/host/, (link) => {
+    const host = link.connectToServer();
+    link.onMessage((frame) => {
+      const { id, method } = decodeFrame<HostCall>(frame as Buffer);
+      if (method === 'freeBytes') link.send(Buffer.from(encodeFrame({ id, result: 99 << 20 })));
+      else host.send(frame);
+    });
+  });
+  await page.reload();
+  await openLocalWorkspace(page);
+  await fromWorkspaceMenu(page, 'Restore');
+  await pick('shop.sql', Buffer.from('create table t ();'));
+  await button(page, 'Restore').click();
+  await see(page, 'Only 99 MB of storage is free');
 });

@@ -97,12 +97,14 @@ test('a chosen schema brings the extensions that it needs, and names what else i
 test('what it cannot carry is named in the summary and in the file', async () => {
   const database = server.newDatabase(`create table t (n int); insert into t values (1), (1);
     select format('alter database %I set work_mem = 5000', current_database()) \\gexec
+    create extension pg_stat_statements; create rule mine as on delete to pg_stat_statements do instead nothing;
     \\set ON_ERROR_STOP off
     create unique index concurrently broken on t (n);`);
   const { omissions, text } = await backUp(server, database);
   expect(omissions).toEqual([
     'Index public.broken, which is invalid',
     "The database's setting work_mem",
+    "The rule mine on view public.pg_stat_statements, added to an extension's own table",
   ]);
   expect((await surveyFile(fileOf(text))).omissions).toEqual(omissions);
 });

@@ -21,6 +21,11 @@ export async function readOmissions(
       UNION ALL SELECT format('The database''s setting %s%s', split_part(setting, '=', 1),
         ' for role ' || nullif(setrole, 0)::regrole), 0
       FROM pg_db_role_setting, unnest(setconfig) setting WHERE setdatabase = ${HERE}
+      UNION ALL SELECT DISTINCT format('The %s, added to an extension''s own table',
+        pg_describe_object(added.classid, added.objid, 0)), 0
+      FROM pg_depend member JOIN pg_depend added ON (added.refclassid, added.refobjid) = (member.classid, member.objid)
+      WHERE member.deptype = 'e' AND member.classid = 'pg_class'::regclass AND added.deptype = 'a'
+        AND NOT added.xmin = member.xmin
       UNION ALL SELECT 'Privileges on the database itself', 0 FROM pg_database
       WHERE oid = ${HERE} AND datacl::text <> acldefault('d', datdba)::text
       UNION ALL SELECT 'The comment on the database itself', 0 FROM pg_shdescription

@@ -42,7 +42,7 @@ export function Button({ label, variant = 'outline', small, icon, busy, ...props
       disabled={props.disabled || busy}
       onPress={() => props.onPress()}
       onLongPress={props.onLongPress}
-      className={`min-h-11 min-w-11 max-w-full justify-center ${props.className ?? ''}`}
+      className={`min-h-11 min-w-11 max-w-full justify-center py-1 ${props.className ?? ''}`}
     >
       {({ pressed }) => (
         <View

@@ -7,6 +7,7 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { tint, type Tone } from './tokens';
+import { useLayout } from './useLayout';
 
 interface ListRowProps {
   title: string;
@@ -29,6 +30,7 @@ const BODY = 'min-h-11 min-w-0 flex-1 flex-row items-center gap-2.5 px-2.5 py-2'
 
 export function ListRow({ title, detail, icon, stripe, onPress, ...row }: ListRowProps) {
   const { colors } = useTheme();
+  const { fontScale } = useLayout();
   const content = (
     <>
       {icon && <Icon icon={icon} tone="dim" />}
@@ -45,7 +47,7 @@ export function ListRow({ title, detail, icon, stripe, onPress, ...row }: ListRo
           {row.badges}
         </View>
         {detail !== undefined && (
-          <Text size="secondary" tone="dim" numberOfLines={2}>
+          <Text size="secondary" tone="dim" numberOfLines={Math.round(2 * fontScale)}>
             {detail}
           </Text>
         )}

@@ -64,6 +64,7 @@ const METADATA = `
     array(select json_build_array(nspname, proname) from pg_proc p join pg_namespace n on n.oid = pronamespace
       where nspname <> 'pg_catalog' or not (
         p.oid in (select oprcode from pg_operator union select amproc from pg_amproc union select aggtransfn from pg_aggregate)
+        or proname ~ '^binary_upgrade_'
         or array['internal', 'cstring']::regtype[]::oid[] && (proargtypes::oid[] || prorettype))
       group by nspname, proname order by nspname = 'pg_catalog', length(proname), proname) as functions,
     array(select json_build_object('table', ${schemaAndName('conrelid')}, 'target', ${schemaAndName('confrelid')},

@@ -16,6 +16,7 @@ import {
   oneLine,
   Spinner,
   Text,
+  useLayout,
 } from '@/ui';
 
 import { ErrorPanel } from './ErrorPanel';
@@ -55,6 +56,7 @@ function Heading({
   onBack,
 }: Omit<ResultProps, 'onShowError'> & { onBack?: () => void }) {
   const { status, commandTag, durationMs, statementIndex, sql } = result;
+  const isCramped = useLayout().fontScale > 1.5;
   const tag =
     status === 'ok' ? (commandTag?.replace(/( \d+)+$/, '') ?? 'ok') : status.replace('-', ' ');
   const figures = [countOf(result), status !== 'not-run' && formatMilliseconds(durationMs)]
@@ -66,13 +68,15 @@ function Heading({
       <View className="min-w-0 flex-1 gap-1 px-3 py-1.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Badge label={tag} tone={tones[status]} />
-          <Text size="secondary" weight="medium">
+          <Text size="secondary" weight="medium" maxFontSizeMultiplier={1.5}>
             {figures}
           </Text>
         </View>
-        <Text size="secondary" tone="dim" numberOfLines={1}>
-          {statementIndex + 1}. {oneLine(sql)}
-        </Text>
+        {!isCramped && (
+          <Text size="secondary" tone="dim" numberOfLines={1}>
+            {statementIndex + 1}. {oneLine(sql)}
+          </Text>
+        )}
       </View>
       {status === 'running' && <Spinner size={14} label="Running" />}
       {status === 'running' && (

@@ -9,7 +9,7 @@ export function editorLook(colors: Palette, fontSize: number, dark: boolean) {
   const control = {
     fontFamily,
     fontSize: '12px',
-    minHeight: '40px',
+    minHeight: '44px',
     borderRadius: 0,
     color: colors.text,
     border: `1px solid ${colors.field}`,
@@ -45,7 +45,7 @@ export function editorLook(colors: Palette, fontSize: number, dark: boolean) {
       '.cm-panels': { backgroundColor: colors.bar, color: colors.text, borderColor: colors.border },
       '.cm-panel.cm-search': { padding: '2px 44px 2px 8px' },
       '.cm-textfield, .cm-button': control,
-      '.cm-textfield': { width: '45%' },
+      '.cm-textfield': { width: '32%' },
       '.cm-panel.cm-search label, .cm-panel.cm-search [name=select]': { display: 'none' },
       '.cm-panel.cm-search [name=close]': {
         width: '44px',

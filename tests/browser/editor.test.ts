@@ -92,11 +92,13 @@ test('tabs are renamed, keep their own undo, and a closed one can be brought bac
   await answerPrompt(page, 'Mine', 'Rename');
   await longPress(editorTabs(page).last());
   await chooseFromMenu(page, 'Close tab');
+  await text(page, 'Undo').click();
+  await eventually(async () => expect(await sqlBox(page).innerText()).toBe('select 2'));
+  await editorTabs(page).first().click();
+  await see(page, 'select 1');
   await sqlBox(page).click();
   await page.keyboard.press('Control+z');
   await see(page, 'Write SQL');
-  await text(page, 'Undo').click();
-  await eventually(async () => expect(await sqlBox(page).innerText()).toBe('select 2'));
   expect(await editorTabs(page).allInnerTexts()).toEqual(['Mine\npostgres', 'Query 2\npostgres']);
 });
 

@@ -24,9 +24,19 @@ test('acceptance 1: a fresh install shows the empty state and the stopped card',
 
 test('acceptance 2: Start goes through starting to running, and the data survives a restart of everything', async () => {
   const { page } = app;
+  // A step may show for only a moment, so all that appears is noted.
+  const shown = await page.evaluateHandle(() => {
+    const texts: string[] = [];
+    new MutationObserver(() => texts.push(document.body.innerText)).observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+    });
+    return texts;
+  });
   await button(page, 'Start').click();
-  await see(page, 'Creating the data directory');
   await see(page, /^running$/);
+  expect((await shown.jsonValue()).join()).toMatch(/starting[^]*Creating the data directory/);
   await button(page, /^postgres /).waitFor();
   await button(page, 'Create database').click();
   await answerPrompt(page, 'My "notes"', 'Create');

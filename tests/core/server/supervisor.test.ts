@@ -222,3 +222,8 @@ test('erasing leaves nothing, and the next start is a first one', async () => {
   await server.start();
   expect(await sql("select to_regclass('kept')")).toBeNull();
 });
+
+(onOneProcess ? test : test.skip)('on the iOS engine, ALTER SYSTEM is refused', async () => {
+  const { sql } = await withData();
+  await expect(sql('alter system set logging_collector = on')).rejects.toThrow('not allowed');
+});

@@ -7,15 +7,15 @@ import { join } from 'node:path';
 import { projectRoot } from '../../tools/setup/cache';
 import { freePort } from '../../tools/setup/stock-postgresql';
 
-const CLI = ['tools/launch.mjs', 'tools/cli/main.ts'];
+const CLI = ['run', '-s', 'cli', '--'];
 const cli = (...args: string[]) =>
-  spawnSync(process.execPath, [...CLI, ...args], { cwd: projectRoot, encoding: 'utf8' });
+  spawnSync('npm', [...CLI, ...args], { cwd: projectRoot, encoding: 'utf8' });
 
 test('serve, run and complete work together, in a private folder and across a restart', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'tuskbench-cli-'));
   async function serving(work: (url: string) => void) {
     const server = spawn(
-      process.execPath,
+      'npm',
       [...CLI, 'serve', '--data', join(folder, 'data'), '--port', String(await freePort())],
       { cwd: projectRoot },
     );

@@ -34,6 +34,7 @@ export function runAloud(command: string, args: string[], env = {}): void {
     cwd: projectRoot,
     env: { ...process.env, ...env },
     stdio: 'inherit',
+    shell: process.platform === 'win32',
   });
   if (status !== 0) throw new Error(`${[command, ...args].join(' ')} failed.`);
 }

@@ -43,7 +43,8 @@ export async function runSql(page: Page, sql: string) {
   await startSql(page, sql);
   await earlier[0]?.waitForElementState('hidden');
   await page.getByRole('region').first().waitFor();
-  await button(page, 'Run').waitFor();
+  // Thousands of statements can take minutes on a busy machine.
+  await button(page, 'Run').waitFor({ timeout: 200_000 });
 }
 
 export const cells = (page: Page, number = 1) =>

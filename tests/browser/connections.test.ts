@@ -2,7 +2,7 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { button, chooseFromMenu, longPress, sheet } from '../support/app';
-import { eventually, withPostgres } from '../support/postgres';
+import { withPostgres } from '../support/postgres';
 import {
   answerPrompt,
   cells,
@@ -113,11 +113,14 @@ test('a connection is duplicated, and deleted with its secret, tabs and history'
   await button(page, 'Back').click();
   await longPress(button(page, /^Staging/));
   await chooseFromMenu(page, 'Duplicate');
+  await button(page, 'Actions for Staging copy').waitFor();
   await button(page, 'Actions for Staging').click();
   await chooseFromMenu(page, 'Delete');
   await page.getByRole('switch', { name: 'Delete its history too' }).click();
   await button(sheet(page), 'Delete').click();
-  await eventually(() => expect(storedIn(app, 'records').match(/"connection\//g)).toHaveLength(1));
+  // The row goes only once everything that belongs to it has left the disk.
+  await button(page, 'Actions for Staging').waitFor({ state: 'detached' });
+  expect(storedIn(app, 'records').match(/"connection\//g)).toHaveLength(1);
   expect(storedIn(app, 'records')).not.toContain('424242');
   expect(storedIn(app, 'secrets').match(/cipherText/g)).toHaveLength(1);
   await button(page, /^Staging copy/).click();

@@ -8,7 +8,7 @@ import {
   type ScriptPiece,
 } from '../sql/splitter';
 import { encodeText } from '../text';
-import { clientMessage, ConnectionError, SqlError } from '../wire/errors';
+import { clientMessage, ConnectionError, SqlError, sqlStateOf } from '../wire/errors';
 import { emptyOutcome } from '../wire/outcome-builder';
 import type { PgClient, QueryOutcome, ServerMessage } from '../wire/pg-client';
 import { execute } from '../wire/select';
@@ -41,9 +41,6 @@ export const changesCatalog = (sql: string): boolean =>
     nextPiece(sql, 0)?.lead ?? '',
   );
 
-const usesBackslashQuotes = (client: PgClient | null) =>
-  client?.parameter('standard_conforming_strings') === 'off';
-
 /** The server counts code points; JavaScript counts UTF-16 units. */
 function unitsIn(text: string, codePoints: number): number {
   let at = 0;
@@ -55,7 +52,6 @@ function unitsIn(text: string, codePoints: number): number {
 /** One press of Run: the statements in order, one at a time, until the first that fails. */
 export class ScriptRun {
   readonly results: QueryResult[] = [];
-  private client: PgClient | null = null;
   private stoppedBy: 'user' | 'timeout' | null = null;
   private repeater: ReturnType<typeof setTimeout> | undefined;
   private inFlight = false;
@@ -70,17 +66,19 @@ export class ScriptRun {
   async start(): Promise<QueryResult[]> {
     this.session.busy = true;
     let from = 0;
-    // The server's reading of backslashes, which a statement can change, decides each split.
     const refusal = await this.session.acquire().then(
-      (client) => void (this.client = client),
+      () => undefined,
       (cause: unknown) => cause,
     );
-    for (let piece; (piece = nextScriptPiece(this.text, from, usesBackslashQuotes(this.client)));) {
+    // The server's reading of backslashes, which a statement can change, decides each split.
+    const backslashQuotes = () =>
+      this.session.client?.parameter('standard_conforming_strings') === 'off';
+    for (let piece; (piece = nextScriptPiece(this.text, from, backslashQuotes()));) {
       from = piece.next;
       const { status } = await this.runPiece(piece, refusal);
       if (status !== 'ok' || this.stoppedBy === 'user') break;
     }
-    for (const piece of splitScript(this.text, from, usesBackslashQuotes(this.client))) {
+    for (const piece of splitScript(this.text, from, backslashQuotes())) {
       this.publish(this.blankResult(piece, 'not-run'));
     }
     this.session.busy = false;
@@ -91,7 +89,7 @@ export class ScriptRun {
     this.stoppedBy = by;
     clearTimeout(this.repeater);
     if (!this.inFlight) return;
-    this.client?.cancel().then(
+    this.session.client?.cancel().then(
       () => {
         if (this.inFlight && this.stoppedBy)
           this.repeater = setTimeout(() => this.cancel(by), CANCEL_REPEAT_MS);
@@ -135,6 +133,7 @@ export class ScriptRun {
     const query = async (sql: string, copyIn = this.pastedRows(piece)) => {
       if (this.stoppedBy === 'user')
         throw new SqlError(clientMessage('57014', 'Cancelled before it was sent.'));
+      const client = this.session.resume();
       const keep = { rows: MAX_KEPT_ROWS, bytes: Math.max(this.bytesLeft, MIN_BYTES) };
       const timer = setTimeout(() => this.cancel('timeout'), this.options.timeoutMs);
       const sentAt = performance.now();
@@ -143,7 +142,7 @@ export class ScriptRun {
       this.stoppedBy = null;
       this.inFlight = sent = true;
       try {
-        return await this.client!.query(sql, {
+        return await client.query(sql, {
           keep,
           copyIn: copyIn && this.untilStopped(copyIn),
           onProgress,
@@ -159,7 +158,7 @@ export class ScriptRun {
     let outcome: QueryOutcome;
     try {
       if (refusal) throw refusal;
-      this.client = await this.session.acquire();
+      const client = this.session.resume();
       if (this.session.takeReplacement())
         notices.push(
           clientMessage(
@@ -168,8 +167,9 @@ export class ScriptRun {
             'WARNING',
           ),
         );
-      outcome = await this.send(piece, begun.sql, query);
-      notices.push(...(await this.keepUtf8(this.client)));
+      outcome = await this.send(client, piece, begun.sql, query);
+      if (!outcome.error && !this.options.explain) await this.session.keepRoleAfter(piece.lead);
+      notices.push(...(await this.keepUtf8(client)));
       await this.session.nameTypes(outcome.columns);
     } catch (cause) {
       const lostInFlight = sent && cause instanceof ConnectionError;
@@ -212,12 +212,12 @@ export class ScriptRun {
   }
 
   private async send(
+    client: PgClient,
     piece: ScriptPiece,
     sql: string,
     query: CommandContext['query'],
   ): Promise<QueryOutcome> {
     const { explain, pickFile, beforeDatabaseChange } = this.options;
-    const client = this.client!;
     if (explain) return explainStatement(client, sql, explain, query);
     if (piece.kind === 'command')
       return runCommand(sql, { session: this.session, client, query, pickFile });
@@ -276,6 +276,6 @@ export class ScriptRun {
 
 function asMessage(cause: unknown): ServerMessage {
   if (cause instanceof SqlError) return cause.fields;
-  const code = cause instanceof ConnectionError ? cause.code : '58000';
-  return clientMessage(/^[\dA-Z]{5}$/.test(code) ? code : '08006', errorMessage(cause));
+  const code = cause instanceof ConnectionError ? (sqlStateOf(cause) ?? '08006') : '58000';
+  return clientMessage(code, errorMessage(cause));
 }

@@ -1,7 +1,7 @@
-import { quoteIdentifier } from '../sql/quoting';
-import { clientMessage, SqlError } from '../wire/errors';
+import { clientMessage, ConnectionError, SqlError } from '../wire/errors';
 import type { Column, PgClient, TransactionStatus } from '../wire/pg-client';
 import { execute } from '../wire/select';
+import { becomeRole, returnsToLoginRole } from './become-role';
 
 export interface SessionTarget {
   database: string;
@@ -19,7 +19,9 @@ export interface SessionOwner {
 export class TabSession {
   busy = false;
   lastUsedAt = 0;
-  private client: PgClient | null = null;
+  client: PgClient | null = null;
+  private takeRoleAgain: string | undefined;
+  private closings = 0;
   private wasReplaced = false;
   private lostTransaction = false;
   private readonly typeNames = new Map<number, string>();
@@ -52,6 +54,25 @@ export class TabSession {
     return this.client ?? this.adopt(await this.connect(this.target));
   }
 
+  /** Never opens a new session: a script's later statements count on what its earlier ones set. */
+  resume(): PgClient {
+    if (this.client) return this.client;
+    const rollback = this.lostTransaction ? ', and its open transaction was rolled back' : '';
+    this.lostTransaction = false;
+    throw new SqlError(
+      clientMessage(
+        '08006',
+        `This tab's session ended${rollback}. This statement and those after it were not sent.`,
+      ),
+    );
+  }
+
+  /** A reset would otherwise fall back to the connection's own role, which the tab does not show. */
+  async keepRoleAfter(lead: string): Promise<void> {
+    if (this.takeRoleAgain && returnsToLoginRole(lead))
+      await execute(this.resume(), this.takeRoleAgain);
+  }
+
   /** True once after the session was replaced. */
   takeReplacement(): boolean {
     const replaced = this.wasReplaced;
@@ -78,6 +99,7 @@ export class TabSession {
 
   async close(): Promise<void> {
     const { client } = this;
+    this.closings++;
     if (!client) return;
     this.forget(client);
     this.owner.onChange?.();
@@ -104,11 +126,13 @@ export class TabSession {
   }
 
   private async connect({ database, role }: SessionTarget): Promise<PgClient> {
+    const { closings } = this;
     const client = await this.owner.open(database);
-    if (role === undefined) return client;
-    const becoming = client.parameter('is_superuser') === 'on' ? 'session authorization' : 'role';
     try {
-      await execute(client, `set ${becoming} ${quoteIdentifier(role)}`);
+      const taking = role === undefined ? undefined : await becomeRole(client, role, database);
+      if (this.closings !== closings)
+        throw new ConnectionError('closed', 'The session was closed while it opened.');
+      this.takeRoleAgain = taking;
       return client;
     } catch (cause) {
       await client.close();

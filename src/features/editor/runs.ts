@@ -83,7 +83,7 @@ export async function runInTab(
         paint(true);
       }, paintDelay);
       if (status === 'running' || status === 'not-run') return;
-      // As it was really sent, so that history never shows a write that did not happen.
+      // With its EXPLAIN, so that history never shows a write that did not happen.
       const sent = explain
         ? `EXPLAIN ${explain === 'analyze' ? '/* analyzed, then rolled back */ ' : ''}${sql}`
         : sql;

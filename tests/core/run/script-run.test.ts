@@ -118,6 +118,26 @@ test('a statement lost in flight has an unknown outcome, and is not sent again',
   });
 });
 
+test.each([
+  ['set search_path = other', /ended\. This statement/],
+  ['begin', /rolled back/],
+])('a script stops when its session ends after %s', async (first, message) => {
+  const results = await run(`${first}; insert into t values (1); insert into t values (2)`, {
+    onResult: ({ statementIndex, status }) =>
+      statementIndex === 0 && status === 'ok' && session.close(),
+  });
+  expect(results.map(({ status }) => status)).toEqual(['ok', 'error', 'not-run']);
+  expect(results[1].error?.message).toMatch(message);
+  expect(countRows()).toBe(0);
+  expect((await last('select 1')).notices[0].message).toContain('new session');
+});
+
+test('a session that is closed while it opens does not stay open', async () => {
+  const running = last('insert into t values (1)');
+  await session.close();
+  expect([(await running).status, session.isOpen, countRows()]).toEqual(['error', false, 0]);
+});
+
 test('COPY takes pasted rows or a chosen file, and shows what it writes', async () => {
   const pickFile = async () => fileOf('\ufeffn\r\n3\r\n');
   const results = await run(
@@ -132,12 +152,35 @@ test('COPY takes pasted rows or a chosen file, and shows what it writes', async 
 
 test('\\c changes the database and role, and refuses one that is gone', async () => {
   const result = await last(
-    'create role learner;\n\\c postgres learner\nselect current_database(), current_user',
+    'create user learner;\n\\c postgres learner\nselect current_database(), current_user',
   );
   expect(valuesOf(result)).toEqual([['postgres', 'learner']]);
   expect((await last('\\c missing')).error?.code).toBe('3D000');
   expect(session.target).toEqual({ database: 'postgres', role: 'learner' });
   expect((await last('\\watch 1')).error?.message).toContain('\\watch');
+});
+
+test('\\c with a role is refused, set up and reset as a login of that role would be', async () => {
+  await run(`create role team; create user guest; create user clerk;
+    revoke connect on database ${database} from public; grant connect on database ${database} to clerk;
+    alter role clerk in database ${database} set search_path = "Sales", public;
+    alter role clerk set search_path = other; alter role clerk set work_mem = '5MB'`);
+  for (const [role, code] of [
+    ['nobody', '28000'],
+    ['team', '28000'],
+    ['guest', '42501'],
+  ])
+    expect((await last(`\\c - ${role}`)).error?.code).toBe(code);
+  const settings = "select current_setting('search_path'), current_setting('work_mem')";
+  expect(valuesOf(await last(`\\c - clerk\n${settings}`))).toEqual([['"Sales", public', '5MB']]);
+  for (const reset of [
+    'discard all',
+    'reset session authorization',
+    'set session authorization default',
+    'reset role',
+    'reset all',
+  ])
+    expect(valuesOf(await last(`${reset}; select current_user`))).toEqual([['clerk']]);
 });
 
 test('analyze rolls its writes back, inside a transaction too', async () => {

@@ -1,29 +1,9 @@
 import type { Cryptography, HashName } from '../ports/crypto';
 import { concatBytes, encodeText, fromBase64, toBase64, toHex } from '../text';
 import { ConnectionError, protocolError } from './errors';
+import { saslPrep } from './sasl-prep';
 
 const MAX_ITERATIONS = 10_000_000;
-
-// RFC 4013's tables. Its unassigned code points are those of Unicode 3.2, emoji among them.
-const SPACES = /[\u00a0\u1680\u2000-\u200b\u202f\u205f\u3000]/g;
-const INVISIBLE = /[\u00ad\u1806\u200c\u200d\u2060\ufeff]|\u034f|[\u180b-\u180d]|[\ufe00-\ufe0f]/g;
-const PROHIBITED =
-  /[\0-\x1f\x7f-\x9f\u06dd\u070f\u180e\u200e\u200f\u2028-\u202e\u2061-\u2063\u206a-\u206f\u2ff0-\u2ffb\ue000-\uf8ff\ufdd0-\ufdef\ufff9-\uffff\u{1e000}-\u{1ffff}\u{e0000}-\u{10ffff}]|[\u0340\u0341]/u;
-const RIGHT_TO_LEFT = /[\u05be\u05d0-\u05f4\u061b-\u064a\u066d-\u06d5\ufb1d-\ufdfc\ufe70-\ufefc]/;
-const LEFT_TO_RIGHT =
-  /[A-Za-z\u00aa\u00b5\u00ba\u00c0-\u02b8\u0386-\u0482\u0531-\u0587\u0904-\u1fbc\u3041-\ud7a3]/;
-
-/** As PostgreSQL does it: a password that SASLprep forbids is used as it was typed. */
-export function saslPrep(password: string): string {
-  const mapped = password.replace(SPACES, ' ').replace(INVISIBLE, '');
-  const mixesDirections =
-    RIGHT_TO_LEFT.test(mapped) &&
-    (LEFT_TO_RIGHT.test(mapped) ||
-      ![mapped[0]!, mapped.at(-1)!].every((end) => RIGHT_TO_LEFT.test(end)));
-  return mapped === '' || PROHIBITED.test(mapped) || mixesDirections
-    ? password
-    : mapped.normalize('NFKC');
-}
 
 async function deriveKeys(
   crypto: Cryptography,

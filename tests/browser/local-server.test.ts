@@ -1,4 +1,5 @@
 import { button, chooseFromMenu, sheet } from '../support/app';
+import { eventually } from '../support/postgres';
 import {
   answerPrompt,
   cells,
@@ -42,6 +43,7 @@ test('acceptance 2: Start goes through starting to running, and the data survive
   await answerPrompt(page, 'My "notes"', 'Create');
   await button(page, /^My "notes"/).click();
   await runSql(page, "create table t as select 'kept' as word");
+  await eventually(() => expect(storedIn(app, 'records')).toMatch(/"tab\/.*as word/));
 
   await app.forceCloseAndReopen();
   await openLocalWorkspace(page);

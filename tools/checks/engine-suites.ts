@@ -35,6 +35,7 @@ runTool(async () => {
   const jest = (project: string, paths: string[], env = {}) =>
     runAloud(localBinary('jest'), [...paths, '--maxWorkers=2', '--selectProjects', project], env);
   jest('engine', []);
+  jest('engine', ['tests/engine/large-restore'], { TUSKBENCH_ENGINE: 'one-process' });
   jest('node', ['tests/engine/kills'], { TUSKBENCH_KILLS: '100' });
   jest('node', ON_BOTH_ENGINES, { TUSKBENCH_KILLS: '100', TUSKBENCH_ENGINE: 'one-process' });
   writeFileSync(passed, '');

@@ -11,7 +11,7 @@ type Settings = Record<string, string | number>;
 const defaults: Settings = {
   max_connections: 20,
   superuser_reserved_connections: 2,
-  // A restore holds about six locks for each table until it commits.
+  // A restore holds a lock on all that it creates. Past this, the engine's spare memory serves.
   max_locks_per_transaction: 256,
   shared_buffers: '32MB',
   work_mem: '16MB',
@@ -20,8 +20,6 @@ const defaults: Settings = {
   max_wal_senders: 0,
   max_logical_replication_workers: 0,
   max_worker_processes: 2,
-  max_parallel_workers_per_gather: 1,
-  max_parallel_maintenance_workers: 1,
   autovacuum_worker_slots: 1,
   autovacuum_max_workers: 1,
   min_wal_size: '8MB',
@@ -38,7 +36,12 @@ const defaults: Settings = {
 };
 
 const defaultsByEngine: Record<EngineKind, Settings> = {
-  'multi-process': { client_connection_check_interval: '2s', tcp_user_timeout: '5min' },
+  'multi-process': {
+    client_connection_check_interval: '2s',
+    tcp_user_timeout: '5min',
+    // An index is built by as many processes as get 32 MB each.
+    maintenance_work_mem: '96MB',
+  },
   'one-process': {
     max_parallel_workers_per_gather: 0,
     max_parallel_maintenance_workers: 0,

@@ -17,8 +17,9 @@ export function ensureCondaPackage(name: string, version: string): string {
   console.error(`Installing ${name} ${version} from conda-forge`);
   rmSync(prefix, { recursive: true, force: true });
   const spec = `${name}=${version}`;
-  execFileSync('micromamba', ['create', '-y', '-q', '-p', prefix, '-c', 'conda-forge', spec], {
-    stdio: ['ignore', 'ignore', 'inherit'],
+  // Its output is kept for the error: with -q it does not say why it failed.
+  execFileSync('micromamba', ['create', '-y', '-p', prefix, '-c', 'conda-forge', spec], {
+    stdio: ['ignore', 'ignore', 'pipe'],
   });
   writeFileSync(finished, '');
   return prefix;

@@ -1,9 +1,10 @@
 // Writes assets/licences.json, which the About screen shows, from the sources of what the app ships.
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { sourceTree } from '../../engine/recipe/sources';
 import { dependencies } from '../../package.json';
+import { ensureMappedPhoneExport } from '../setup/app-export';
 import { projectRoot } from '../setup/cache';
 import { runTool } from '../setup/run';
 
@@ -13,6 +14,14 @@ const ENGINE = [
   ['openssl', 'OpenSSL', 'Apache-2.0'],
   ['zlib', 'zlib', 'Zlib'],
 ] as const;
+
+interface Entry {
+  name: string;
+  licence: string;
+  text: string;
+}
+
+const readJson = <Value>(file: string) => JSON.parse(readFileSync(file, 'utf8')) as Value;
 
 const textsIn = (folder: string) =>
   readdirSync(folder)
@@ -24,20 +33,32 @@ const textsIn = (folder: string) =>
     )
     .join('\n\n');
 
+/** Those whose JavaScript is in a phone's bundles, and our own dependencies for their native code. */
+async function shippedPackages(): Promise<Set<string>> {
+  const exported = await ensureMappedPhoneExport();
+  const bundled = readdirSync(exported, { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.map'))
+    .flatMap((map) => readJson<{ sources: string[] }>(join(exported, map)).sources)
+    .flatMap(
+      (source) => /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/.exec(source) ?? [],
+    );
+  const direct = Object.keys(dependencies).map((name) => `node_modules/${name}`);
+  const folders = [...direct, ...bundled].map((folder) => join(projectRoot, folder));
+  return new Set(folders.filter((folder) => existsSync(join(folder, 'package.json'))));
+}
+
 runTool(async () => {
-  const entries = [];
+  const engine: Entry[] = [];
   for (const [source, name, licence] of ENGINE)
-    entries.push({ name, licence, text: textsIn(await sourceTree(source)) });
-  for (const name of Object.keys(dependencies)) {
-    const folder = join(projectRoot, 'node_modules', name);
-    const { license } = JSON.parse(readFileSync(join(folder, 'package.json'), 'utf8')) as {
-      license: string;
-    };
-    entries.push({
-      name,
-      licence: license,
-      text: textsIn(folder) || `Under the ${license} licence.`,
-    });
+    engine.push({ name, licence, text: textsIn(await sourceTree(source)) });
+  const packages = new Map<string, Entry>();
+  for (const folder of await shippedPackages()) {
+    const { name, license } = readJson<{ name: string; license: string }>(
+      join(folder, 'package.json'),
+    );
+    const text = textsIn(folder) || `Under the ${license} licence.`;
+    packages.set(name, { name, licence: license, text });
   }
+  const entries = [...engine, ...[...packages.keys()].sort().map((name) => packages.get(name))];
   writeFileSync(join(projectRoot, 'assets/licences.json'), `${JSON.stringify(entries, null, 2)}\n`);
 });

@@ -7,6 +7,8 @@ import { localBinary, runQuietly } from './run';
 
 export const expoEnvironment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
 
+const PHONES = ['--platform', 'android', '--platform', 'ios', '--no-bytecode'];
+
 function sourceHash(): string {
   const list = (folder: string, recursive: boolean) =>
     readdirSync(join(projectRoot, folder), { recursive, withFileTypes: true })
@@ -48,5 +50,7 @@ async function ensureExport(name: string, options: string[]): Promise<string> {
 export const ensureWebExport = () => ensureExport('web', ['--platform', 'web', '--no-minify']);
 
 /** The Android and iOS bundles, as text that tests can read, with the editor's page. */
-export const ensurePhoneExport = () =>
-  ensureExport('phone', ['--platform', 'android', '--platform', 'ios', '--no-bytecode']);
+export const ensurePhoneExport = () => ensureExport('phone', PHONES);
+
+/** The same, with source maps, which name every file that ships. */
+export const ensureMappedPhoneExport = () => ensureExport('mapped', [...PHONES, '--source-maps']);

@@ -20,6 +20,11 @@ export const connectionSchema = z.object({
 /** A saved remote server. Its password is in the vault, never here. */
 export type Connection = z.infer<typeof connectionSchema>;
 
+export const isSameLink = (a: Connection, b: Connection): boolean =>
+  (['host', 'port', 'user', 'sslMode', 'ca', 'requireChannelBinding'] as const).every(
+    (field) => a[field] === b[field],
+  );
+
 const PORT_RULE = 'Enter a whole number from 1 to 65535.';
 
 export const connectionFormSchema = (otherNames: string[]) =>

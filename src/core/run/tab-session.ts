@@ -22,6 +22,7 @@ export class TabSession {
   client: PgClient | null = null;
   private takeRoleAgain: string | undefined;
   private closings = 0;
+  private moving: Promise<unknown> | null = null;
   private wasReplaced = false;
   private lostTransaction = false;
   private readonly typeNames = new Map<number, string>();
@@ -42,6 +43,8 @@ export class TabSession {
   /** Refuses once after a transaction was lost, since what comes next was meant to be part of it. */
   async acquire(): Promise<PgClient> {
     this.lastUsedAt = Date.now();
+    // A run that began before a move had ended would be split between two databases.
+    if (this.moving) await this.moving;
     if (this.lostTransaction) {
       this.lostTransaction = false;
       throw new SqlError(
@@ -89,12 +92,15 @@ export class TabSession {
   async moveTo(target: SessionTarget): Promise<void> {
     if (this.transaction !== 'idle')
       throw new SqlError(clientMessage('25001', 'Commit or roll back the open transaction first.'));
-    const client = await this.connect(target);
-    await this.client?.close();
-    this.target = target;
-    this.wasReplaced = this.lostTransaction = false;
-    this.adopt(client);
-    this.owner.onChange?.();
+    if (this.moving) throw new Error('It is still moving to another database.');
+    this.moving = this.connect(target).then(async (client) => {
+      await this.client?.close();
+      this.target = target;
+      this.wasReplaced = this.lostTransaction = false;
+      this.adopt(client);
+      this.owner.onChange?.();
+    });
+    await this.moving.finally(() => (this.moving = null));
   }
 
   async close(): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Connection, ConnectionDraft } from '@/core/connection';
+import { isSameLink, type Connection, type ConnectionDraft } from '@/core/connection';
 
 import { removeMetadataOf } from '../completion/store';
 import { removeTabsOf, showTabIn } from '../editor/tabs';
@@ -17,7 +17,7 @@ export async function saveConnection(
   await storeConnection(connection);
   forgetTypedPassword(connection.id);
   // Open sessions still lead to the server as it was described before.
-  await closeSessions(connection.id);
+  if (earlier && !isSameLink(earlier, connection)) await closeSessions(connection.id);
   if (earlier && earlier.database !== draft.database) showTabIn(connection.id, draft.database);
 }
 

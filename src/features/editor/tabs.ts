@@ -51,16 +51,21 @@ export async function loadTabs(): Promise<void> {
 }
 
 const unsaved = new Set<string>();
+/** Their last write failed, so they go along with the next one. */
+const refused = new Set<string>();
 let saving: Promise<void> | null = null;
 let pause: ReturnType<typeof setTimeout> | undefined;
 
 async function writeUnsaved(): Promise<void> {
+  refused.forEach((id) => unsaved.add(id));
+  refused.clear();
   for (const id of unsaved) {
     unsaved.delete(id);
     const tab = findTab(id);
-    await (tab ? records.put(id, tab) : records.remove(id)).catch(
-      reportFailure('A tab could not be saved'),
-    );
+    await (tab ? records.put(id, tab) : records.remove(id)).catch((cause) => {
+      refused.add(id);
+      reportFailure('A tab could not be saved')(cause);
+    });
   }
 }
 

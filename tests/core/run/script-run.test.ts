@@ -138,6 +138,18 @@ test('a session that is closed while it opens does not stay open', async () => {
   expect([(await running).status, session.isOpen, countRows()]).toEqual(['error', false, 0]);
 });
 
+test('a run that begins while the tab moves goes to the new database, or nowhere', async () => {
+  await run('select 1');
+  const failing = session.moveTo({ database: 'missing' }).catch(() => {});
+  expect((await last('insert into t values (1)')).error?.code).toBe('3D000');
+  await failing;
+  void session.moveTo({ database: 'postgres' });
+  expect([valuesOf(await last('select current_database()')), countRows()]).toEqual([
+    [['postgres']],
+    0,
+  ]);
+});
+
 test('COPY takes pasted rows or a chosen file, and shows what it writes', async () => {
   const pickFile = async () => fileOf('\ufeffn\r\n3\r\n');
   const results = await run(

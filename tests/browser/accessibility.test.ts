@@ -10,7 +10,9 @@ describe('on a small phone', () => {
 
   const faultyControls = (page: Page) =>
     page
-      .locator('[role=button], [role=tab], [role=switch], [role=menuitem], input')
+      .locator(
+        '[role=button], [role=tab], [role=switch], [role=menuitem], [role=slider], [role=cell], [role=rowheader], input',
+      )
       .filter({ visible: true })
       .evaluateAll((controls) =>
         controls.flatMap((control) => {

@@ -3,12 +3,11 @@ import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } f
 
 import { fittedWidths, isNumeric } from '@/core/results/cells';
 import type { Table } from '@/core/results/export';
-import { CHARACTER_WIDTH, DragHandle, Text, typeScale, useLayout } from '@/ui';
+import { CHARACTER_WIDTH, DragHandle, Text, TOUCH_TARGET, typeScale, useLayout } from '@/ui';
 
 import { CELL_PADDING, GridRow, type ColumnPlace } from './GridRow';
 import { ValueSheet, type Spot } from './ValueSheet';
 
-const ROW_HEIGHT = 32;
 /** The drawn window moves in steps of this many points, and reaches one step past each edge. */
 const STEP = 256;
 const NARROWEST = 48;
@@ -29,8 +28,9 @@ export function Grid({ table, rowCount, inline }: GridProps) {
   const [resizing, setResizing] = useState(false);
   const [spot, setSpot] = useState<Spot | null>(null);
   const character = typeScale.body.fontSize * CHARACTER_WIDTH * window.fontScale;
-  const rowHeight = Math.round(ROW_HEIGHT * Math.max(window.fontScale * 0.75, 1));
-  const gutter = Math.max(String(rowCount).length * character + 2 * CELL_PADDING, 40);
+  const lineHeight = typeScale.body.lineHeight * window.fontScale;
+  const rowHeight = Math.max(Math.round(lineHeight) + 16, TOUCH_TARGET);
+  const gutter = Math.max(String(rowCount).length * character + 2 * CELL_PADDING, TOUCH_TARGET);
 
   const fitted = useMemo(
     () => (rowCount >= 0 ? fittedWidths(columns, rows) : []),
@@ -65,7 +65,7 @@ export function Grid({ table, rowCount, inline }: GridProps) {
         <GridRow
           key={firstRow + offset}
           row={firstRow + offset}
-          {...{ rows, places, gutter }}
+          {...{ rows, places, gutter, lineHeight }}
           height={rowHeight}
           onOpen={setSpot}
         />
@@ -82,11 +82,11 @@ export function Grid({ table, rowCount, inline }: GridProps) {
         scrollEventThrottle={16}
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <View style={{ minWidth: width + 16, flexGrow: 1 }}>
+        <View style={{ minWidth: width + TOUCH_TARGET / 2, flexGrow: 1 }}>
           <View
             role="row"
             className="border-y border-border bg-bar"
-            style={{ height: 12 + 32 * window.fontScale }}
+            style={{ height: 14 + 32 * window.fontScale }}
           >
             {places.map(({ index, left, width: size, numeric }) => (
               <View
@@ -124,8 +124,8 @@ export function Grid({ table, rowCount, inline }: GridProps) {
                   position: 'absolute',
                   top: 0,
                   bottom: 0,
-                  left: left + size - 16,
-                  width: 32,
+                  left: left + size - TOUCH_TARGET / 2,
+                  width: TOUCH_TARGET,
                 }}
               >
                 <View className="h-3 w-0.5 bg-focus" />

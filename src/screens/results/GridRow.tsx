@@ -31,6 +31,7 @@ interface GridRowProps {
   places: ColumnPlace[];
   gutter: number;
   height: number;
+  lineHeight: number;
   onOpen: (spot: Spot) => void;
 }
 
@@ -40,6 +41,7 @@ export const GridRow = memo(function GridRow({
   places,
   gutter,
   height,
+  lineHeight,
   onOpen,
 }: GridRowProps) {
   const { colors } = useTheme();
@@ -48,7 +50,7 @@ export const GridRow = memo(function GridRow({
     top: 0,
     bottom: 0,
     paddingHorizontal: CELL_PADDING,
-    paddingTop: height / 4,
+    paddingTop: (height - lineHeight) / 2,
   };
   const stripe = tint(colors.dim, row % 2 === 1 ? 0.05 : 0);
   return (

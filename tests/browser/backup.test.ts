@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { decodeFrame, encodeFrame, type HostCall } from '@/platform/preview-protocol';
-
 import { button, chooseFromMenu, sheet } from '../support/app';
 import {
   cells,
+  chooseFile,
+  overrideDevice,
   fromWorkspaceMenu,
   openLocalWorkspace,
   runSql,
@@ -16,11 +16,8 @@ const app = withApp();
 
 beforeEach(() => openLocalWorkspace(app.page));
 
-async function pick(name: string, buffer: Buffer, opener = 'Choose file') {
-  const picker = app.page.waitForEvent('filechooser');
-  await button(app.page, opener).click();
-  await (await picker).setFiles({ name, mimeType: 'text/plain', buffer });
-}
+const pick = (name: string, content: Buffer) =>
+  chooseFile(app.page, name, content, () => button(app.page, 'Choose file').click());
 
 const agree = (action: string) => button(sheet(app.page), action).click();
 
@@ -31,12 +28,10 @@ test('acceptance 9: a backup with data brings a dropped table back with its 2 ro
     "create table t (id serial primary key, name text); insert into t (name) values ('a'), ('b')",
   );
   await fromWorkspaceMenu(page, 'Back up');
-  await app.screenshot('backup');
   const download = page.waitForEvent('download');
   await button(page, 'Back up').click();
   await see(page, 'Backup saved');
   await see(page, 'may contain sensitive data');
-  await app.screenshot('backup-saved');
   const saved = await download;
   expect(saved.suggestedFilename()).toMatch(/^postgres-[\d-]+\.sql$/);
   await button(page, 'Back').click();
@@ -46,7 +41,6 @@ test('acceptance 9: a backup with data brings a dropped table back with its 2 ro
   await pick(saved.suggestedFilename(), readFileSync(await saved.path()));
   await see(page, 'schema and data');
   expect(await page.getByLabel('Name of the new database').inputValue()).toBe('postgres_2');
-  await app.screenshot('restore');
   await button(page, /^Database New database/).click();
   await chooseFromMenu(page, 'postgres');
   await button(page, 'Restore').click();
@@ -85,7 +79,6 @@ test('a script is restored after its warnings: not at all, or with a report of i
   await see(page, 'Restored into shop on Local server, with 1 error');
   await see(page, 'Line 3');
   await see(page, '22012');
-  await app.screenshot('restore-report');
   await button(page, 'Open database').click();
   await runSql(page, 'select current_database(), n from t');
   expect(await cells(page)).toEqual(['shop', '7']);
@@ -93,15 +86,7 @@ test('a script is restored after its warnings: not at all, or with a report of i
 
 test('a restore is blocked under 100 MB of free storage', async () => {
   const { page } = app;
-  await page.routeWebSocket(/host/, (link) => {
-    const host = link.connectToServer();
-    link.onMessage((frame) => {
-      const { id, method } = decodeFrame<HostCall>(frame as Buffer);
-      if (method === 'freeBytes') link.send(Buffer.from(encodeFrame({ id, result: 99 << 20 })));
-      else host.send(frame);
-    });
-  });
-  await page.reload();
+  await overrideDevice(page, ({ method }) => method === 'freeBytes' && { result: 99 << 20 });
   await openLocalWorkspace(page);
   await fromWorkspaceMenu(page, 'Restore');
   await pick('shop.sql', Buffer.from('create table t ();'));

@@ -6,6 +6,8 @@ import { withPostgres } from '../support/postgres';
 import {
   answerPrompt,
   cells,
+  chooseFile,
+  fromWorkspaceMenu,
   openLocalWorkspace,
   runSql,
   see,
@@ -118,11 +120,45 @@ test('a connection is duplicated, and deleted with its secret, tabs and history'
   await chooseFromMenu(page, 'Delete');
   await page.getByRole('switch', { name: 'Delete its history too' }).click();
   await button(sheet(page), 'Delete').click();
-  // The row goes only once everything that belongs to it has left the disk.
-  await button(page, 'Actions for Staging').waitFor({ state: 'detached' });
+  // The sheet goes with its row, once all that belongs to it has left the disk.
+  await sheet(page).waitFor({ state: 'detached' });
   expect(storedIn(app, 'records').match(/"connection\//g)).toHaveLength(1);
   expect(storedIn(app, 'records')).not.toContain('424242');
   expect(storedIn(app, 'secrets').match(/cipherText/g)).toHaveLength(1);
   await button(page, /^Staging copy/).click();
   await see(page, /^connected$/);
+});
+
+test('renaming a connection leaves its open transaction alone', async () => {
+  const { page } = app;
+  await fillForm();
+  await save();
+  await button(page, /^Staging/).click();
+  await runSql(page, 'begin; create table renamed as select 5');
+  await button(page, 'Back').click();
+  await button(page, 'Actions for Staging').click();
+  await chooseFromMenu(page, 'Edit');
+  await field('Name').fill('Staging 2');
+  await save();
+  await button(page, /^Staging 2/).click();
+  await see(page, 'Open transaction');
+  await runSql(page, 'table renamed');
+  expect(await cells(page)).toEqual(['5']);
+});
+
+test('a file is restored to the remote server when that is chosen', async () => {
+  const { page } = app;
+  await fillForm();
+  await save();
+  await button(page, /^Staging/).click();
+  await fromWorkspaceMenu(page, 'Restore');
+  await chooseFile(page, 'shop.sql', 'create table t as select 9;', () =>
+    button(page, 'Choose file').click(),
+  );
+  await button(page, 'Server Local server').click();
+  await chooseFromMenu(page, 'Staging');
+  await button(page, 'Restore').click();
+  await button(sheet(page), 'Run it').click();
+  await see(page, 'Restored into shop on Staging');
+  expect(server.psql('shop', 'table t')).toBe('9\n');
 });

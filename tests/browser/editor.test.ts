@@ -6,9 +6,12 @@ import {
   answerPrompt,
   cells,
   changeSetting,
+  chooseFile,
   clipboard,
+  drag,
   editorTabs,
   openLocalWorkspace,
+  overrideDevice,
   result,
   runSql,
   see,
@@ -102,6 +105,57 @@ test('tabs are renamed, keep their own undo, and a closed one can be brought bac
   expect(await editorTabs(page).allInnerTexts()).toEqual(['Mine\npostgres', 'Query 2\npostgres']);
 });
 
+test('20 tabs run, and the first keeps its transaction', async () => {
+  const { page } = app;
+  await runSql(page, 'begin; create table t as select 1 as n');
+  for (let tab = 2; tab <= 20; tab++) {
+    await button(page, 'New tab').click();
+    await see(page, 'Write SQL');
+    await runSql(page, `select ${tab}`);
+    await result(page)
+      .getByRole('cell', { name: `${tab}`, exact: true })
+      .waitFor();
+  }
+  await editorTabs(page).first().click();
+  await see(page, 'Open transaction');
+  await runSql(page, 'table t');
+  expect(await cells(page)).toEqual(['1']);
+});
+
+test('writes that fail are reported, and a tab is saved once there is room', async () => {
+  const { page } = app;
+  let isFull = false;
+  const refusal = { error: { message: 'The disk is full.' } };
+  await overrideDevice(page, ({ method }) => isFull && method === 'setMany' && refusal);
+  await openLocalWorkspace(page);
+  isFull = true;
+  await startSql(page, 'select 1');
+  await see(page, 'History could not be saved');
+  await setSql(page, 'select 2 -- precious');
+  await see(page, 'A tab could not be saved');
+  // The toasts lie over the tabs.
+  await button(page, 'New tab').dispatchEvent('click');
+  await see(page, 'Write SQL');
+  expect(storedIn(app, 'records')).not.toContain('precious');
+  isFull = false;
+  await setSql(page, 'select 3');
+  await eventually(() => expect(storedIn(app, 'records')).toContain('precious'));
+});
+
+test('the divider and the edge of a column follow a drag', async () => {
+  const { page } = app;
+  await runSql(page, "select 'a' as first, 'b' as second");
+  const box = async () => (await result(page).getByRole('cell').first().boundingBox())!;
+  const before = await box();
+  await drag(page.getByRole('slider', { name: 'Resize first' }), 60, 0);
+  await drag(page.getByRole('slider', { name: 'Resize the editor' }), 0, -100);
+  await eventually(async () => {
+    const after = await box();
+    expect(after.width - before.width).toBeCloseTo(60, -1);
+    expect(after.y - before.y).toBeCloseTo(-100, -1);
+  });
+});
+
 test('Run takes the selection or the statement at the cursor, and offers to fix smart punctuation', async () => {
   const { page } = app;
   await setSql(page, 'select 1;\nselect 2;');
@@ -119,10 +173,6 @@ test('Run takes the selection or the statement at the cursor, and offers to fix 
 
 test('Cancel, format, snippets, Explain, a file and \\copy', async () => {
   const { page } = app;
-  const choosing = async (name: string, content: string, trigger: () => Promise<unknown>) => {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), trigger()]);
-    await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
-  };
   await startSql(page, 'select pg_sleep(60)');
   await button(page, 'Cancel').click();
   await see(page, 'SQLSTATE 57014');
@@ -133,11 +183,14 @@ test('Cancel, format, snippets, Explain, a file and \\copy', async () => {
   );
 
   await button(page, 'More editor actions').click();
-  await choosing('load.sql', "\ufeffcreate table t (n int);\r\n\\copy t from 'n.csv' csv\r\n", () =>
-    chooseFromMenu(page, 'Open a .sql file'),
+  await chooseFile(
+    page,
+    'load.sql',
+    "\ufeffcreate table t (n int);\r\n\\copy t from 'n.csv' csv\r\n",
+    () => chooseFromMenu(page, 'Open a .sql file'),
   );
   await see(page, 'load.sql');
-  await choosing('n.csv', '1\n2\n3\n', () => button(page, 'Run').click());
+  await chooseFile(page, 'n.csv', '1\n2\n3\n', () => button(page, 'Run').click());
   await see(page, '3 rows affected');
   await setSql(page, 'delete from t');
   await button(page, 'Explain').click();

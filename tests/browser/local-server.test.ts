@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { button, chooseFromMenu, sheet } from '../support/app';
 import { eventually } from '../support/postgres';
 import {
@@ -116,6 +119,36 @@ test('two tabs block each other, the server screen shows it, and Stop warns firs
   expect(await cells(page)).toEqual(['20']);
 });
 
+test("a session's statement is cancelled, and the session ended, from the server's screen", async () => {
+  const { page } = app;
+  await openLocalWorkspace(page);
+  await startSql(page, 'select pg_sleep(50)');
+  await fromWorkspaceMenu(page, 'Local server');
+  await page.getByRole('tab', { name: 'Sessions' }).click();
+  await button(page, /active select pg_sleep/).click();
+  await chooseFromMenu(page, 'Cancel its statement');
+  await button(page, /idle select pg_sleep/).click();
+  await chooseFromMenu(page, 'End the session');
+  await button(page, /select pg_sleep/).waitFor({ state: 'hidden' });
+  await button(page, 'Back').click();
+  await see(page, 'SQLSTATE 57014');
+  await runSql(page, 'select 1');
+  await see(page, 'This tab has a new session');
+});
+
+test('a server that the system kills is reported, and comes back with what was committed', async () => {
+  const { page } = app;
+  await openLocalWorkspace(page);
+  await runSql(page, 'create table t as select 7');
+  const postmaster = readFileSync(join(app.home, 'server/data/postmaster.pid'), 'utf8');
+  process.kill(parseInt(postmaster, 10), 'SIGKILL');
+  await see(page, 'The system ended the server');
+  await button(page, 'Retry').click();
+  await see(page, /^connected$/);
+  await runSql(page, 'table t');
+  expect(await cells(page)).toEqual(['7']);
+});
+
 test('a changed password leads to a way back in, and erasing starts over', async () => {
   const { page } = app;
   await openLocalWorkspace(page);
@@ -129,11 +162,12 @@ test('a changed password leads to a way back in, and erasing starts over', async
     /^postgresql:\/\/postgres:\w{48}@127\.0\.0\.1:\d+\/postgres$/,
   );
   await button(page, 'Close').click();
-  expect(
+  const history = () =>
     storedIn(app, 'records')
       .match(/history.*/g)
-      ?.join(),
-  ).not.toContain('forgotten');
+      ?.join();
+  await eventually(() => expect(history()).toContain('alter role'));
+  expect(history()).not.toContain('forgotten');
   await button(page, /^Erase the server/).click();
   await answerPrompt(page, 'erase', 'Erase');
   await see(page, 'made at the first start');

@@ -114,3 +114,13 @@ test('settings take effect at once, and deleting all data leaves nothing', async
     existsSync(join(app.home, 'server/data')),
   ]).toEqual(['', '', false]);
 });
+
+test('About gives the privacy facts, both warnings and the licences', async () => {
+  const { page } = app;
+  await fromWorkspaceMenu(page, 'Settings');
+  await button(page, /^About/).click();
+  for (const fact of ['There is no account', 'sensitive data', 'sound security'])
+    await see(page, fact);
+  await button(page, /^PostgreSQL/).click();
+  expect(await sheet(page).innerText()).toContain('PostgreSQL Global Development Group');
+});

@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
+
+import { decodeFrame, encodeFrame, type HostCall } from '@/platform/preview-protocol';
 
 import { button, launchApp, sheet, text, type App } from './app';
 
@@ -86,3 +88,36 @@ export const storedIn = (app: App, folder: 'records' | 'secrets') =>
     .filter((name) => name.endsWith('.json'))
     .map((name) => readFileSync(join(app.home, folder, name), 'utf8'))
     .join('\n');
+
+/** Reloads the app with a stand-in for those calls to the device that `answer` gives a reply to. */
+export async function overrideDevice(page: Page, answer: (call: HostCall) => object | false) {
+  await page.routeWebSocket(/host/, (link) => {
+    const host = link.connectToServer();
+    link.onMessage((frame) => {
+      const call = decodeFrame<HostCall>(frame as Buffer);
+      const reply = answer(call);
+      if (reply) link.send(Buffer.from(encodeFrame({ id: call.id, ...reply })));
+      else host.send(frame);
+    });
+  });
+  await page.reload();
+}
+
+export async function chooseFile(
+  page: Page,
+  name: string,
+  content: string | Buffer,
+  open: () => Promise<unknown>,
+) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), open()]);
+  await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+}
+
+export async function drag(handle: Locator, right: number, down: number) {
+  const { mouse } = handle.page();
+  const { x, y, width, height } = (await handle.boundingBox())!;
+  await mouse.move(x + width / 2, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width / 2 + right, y + height / 2 + down, { steps: 4 });
+  await mouse.up();
+}

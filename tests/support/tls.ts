@@ -22,7 +22,7 @@ export function makeCertificates() {
     );
     return openssl(`x509 -req -in request -extfile extensions ${options}`).toString();
   };
-  const [ours, byCa] = ['DNS:localhost,IP:127.0.0.1', '-CA ca.crt -CAkey ca.key'];
+  const [ours, byCa] = ['DNS:localhost,IP:127.0.0.1,IP:::1', '-CA ca.crt -CAkey ca.key'];
   return {
     ca: read('ca.crt'),
     key: read('key'),
@@ -35,12 +35,12 @@ export function makeCertificates() {
 }
 
 /** A server on loopback that behaves as the test says. */
-export async function listen(onSocket: (socket: Socket) => void) {
+export async function listen(onSocket: (socket: Socket) => void, host = '127.0.0.1') {
   const sockets: Socket[] = [];
   const server = createServer(
     (socket) => (sockets.push(socket.on('error', () => {})), onSocket(socket)),
   );
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(0, host), 'listening');
   const cut = () => sockets.splice(0).forEach((socket) => socket.destroy());
   return {
     port: (server.address() as AddressInfo).port,
@@ -50,7 +50,7 @@ export async function listen(onSocket: (socket: Socket) => void) {
 }
 
 /** Stands between the app and a server, so that a test can cut the link. */
-export async function relayTo(port: number) {
+export async function relayTo(port: number, host?: string) {
   const relay = {
     refusing: false,
     ...(await listen((near) => {
@@ -60,7 +60,7 @@ export async function relayTo(port: number) {
         .pipe(far)
         .pipe(near)
         .on('close', () => far.destroy());
-    })),
+    }, host)),
   };
   return relay;
 }

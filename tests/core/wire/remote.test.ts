@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
 import { dirname, join } from 'node:path';
 import { createSecureContext, TLSSocket } from 'node:tls';
 
@@ -20,6 +21,9 @@ import { listen, makeCertificates, relayTo } from '../../support/tls';
 
 const certificates = makeCertificates();
 const { ca } = certificates;
+const hasIpv6 = Object.values(networkInterfaces())
+  .flat()
+  .some((each) => each?.address === '::1');
 let kotlin: Awaited<ReturnType<typeof startKotlin>>;
 
 beforeAll(async () => void (kotlin = await startKotlin()), 600_000);
@@ -99,6 +103,19 @@ describe.each([
     let code: string | undefined;
     void client.query('select pg_sleep(60)').then(({ error }) => (code = error?.code));
     await eventually(async () => (await client.cancel(), expect(code).toBe('57014')));
+  });
+
+  (hasIpv6 ? test : test.skip)('an IPv6 address connects, and is checked', async () => {
+    const relay = await relayTo(server.options.port, '::1');
+    const options = { host: '::1', port: relay.port, sslMode: 'verify-full', ca };
+    try {
+      await serve('good');
+      expect(await outcome(options)).toBe('encrypted');
+      await serve('wrongName');
+      expect(await outcome(options)).toBe('wrong-host');
+    } finally {
+      relay.close();
+    }
   });
 
   test('logs in by SCRAM with SASLprep and by md5; clear text needs consent or SSL', async () => {

@@ -1,10 +1,16 @@
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Text } from './Text';
+import { useTheme } from './theme';
 
+const NATIVE_SIZE = 20;
+
+/** The platform's own, which turns without taking time from the work that it waits for. */
 export function Spinner({ size = 16, label = 'Working' }: { size?: number; label?: string }) {
-  return <ActivityIndicator size={size} aria-label={label} />;
+  const { colors } = useTheme();
+  // iOS draws only two sizes.
+  const style = { width: size, height: size, transform: [{ scale: size / NATIVE_SIZE }] };
+  return <ActivityIndicator size="small" color={colors.accent} aria-label={label} style={style} />;
 }
 
 /** Fills a screen or a pane while its content loads. */

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -18,6 +18,12 @@ import { SurfaceHost } from './SurfaceHost';
 import { TabStrip } from './TabStrip';
 import { TransactionBar } from './TransactionBar';
 
+function showInEditor(tabId: string, result: QueryResult): void {
+  const offset = errorSpot(tabId, result);
+  if (offset === null) toast.info('The text has changed since this run');
+  else bridge.post({ type: 'underline', offset, reveal: true });
+}
+
 function Results({ tabId }: { tabId: string }) {
   const run = useRuns((runs) => runs[tabId]);
   const failed = run?.results.find(({ status }) => status === 'error');
@@ -29,19 +35,15 @@ function Results({ tabId }: { tabId: string }) {
     });
   }, [tabId, failed]);
 
-  function showInEditor(result: QueryResult) {
-    const offset = errorSpot(tabId, result);
-    if (offset === null) toast.info('The text has changed since this run');
-    else bridge.post({ type: 'underline', offset, reveal: true });
-  }
-  return (
-    <ResultsPane
-      key={run?.id}
-      run={run}
-      onStop={() => cancelRun(tabId)}
-      onShowError={showInEditor}
-    />
+  // Stable, so that a long script's repaints skip the sections that have ended.
+  const actions = useMemo(
+    () => ({
+      onStop: () => cancelRun(tabId),
+      onShowError: (result: QueryResult) => showInEditor(tabId, result),
+    }),
+    [tabId],
   );
+  return <ResultsPane key={run?.id} run={run} {...actions} />;
 }
 
 // In a browser, pressing a key would otherwise take the focus from the text.

@@ -24,7 +24,7 @@ import { Grid } from './Grid';
 import { PlanView } from './PlanView';
 import { offerExport } from './share-result';
 
-const INLINE_ROWS = 6;
+const INLINE_ROWS = 5;
 const INLINE_NOTICES = 20;
 const tones = {
   running: 'accent',
@@ -128,7 +128,7 @@ export const ResultSection = memo(function ResultSection({
   onExpand,
   onShowError,
   onStop,
-}: ResultProps & { onExpand: () => void }) {
+}: ResultProps & { onExpand: (statementIndex: number) => void }) {
   const { rows, statementIndex, error } = result;
   const plan = planOf(result);
   return (
@@ -149,7 +149,11 @@ export const ResultSection = memo(function ResultSection({
         />
       )}
       {hasGrid(result) && result.rowCount > Math.min(rows.length, INLINE_ROWS) && (
-        <Button variant="borderless" label="Show more rows" onPress={onExpand} />
+        <Button
+          variant="borderless"
+          label="Show more rows"
+          onPress={() => onExpand(statementIndex)}
+        />
       )}
       <Notices key={`notices ${statementIndex}`} notices={result.notices} />
     </View>

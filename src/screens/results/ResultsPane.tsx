@@ -79,11 +79,7 @@ export function ResultsPane({ run, ...actions }: ResultsPaneProps) {
           drawDistance={800}
           onLoad={() => setListReady(true)}
           renderItem={({ item }) => (
-            <ResultSection
-              result={item}
-              onExpand={() => setExpanded(item.statementIndex)}
-              {...actions}
-            />
+            <ResultSection result={item} onExpand={setExpanded} {...actions} />
           )}
         />
       </View>

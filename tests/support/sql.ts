@@ -1,4 +1,3 @@
-import type { PickedFile } from '@/core/ports/streams';
 import { ScriptRun, type RunOptions } from '@/core/run/script-run';
 import type { TabSession } from '@/core/run/tab-session';
 import type { QueryOutcome } from '@/core/wire/pg-client';
@@ -15,12 +14,3 @@ export const scriptRun = (session: TabSession, text: string, options: Partial<Ru
     pickFile: async () => null,
     ...options,
   });
-
-export function fileOf(content: string | Uint8Array, name = 'file'): PickedFile {
-  const bytes = Buffer.from(content);
-  const open = () => {
-    const chunks = [bytes];
-    return { read: async () => chunks.pop() ?? null, close() {} };
-  };
-  return { name, size: bytes.length, open, release() {} };
-}

@@ -7,8 +7,9 @@ import { redactPasswords } from '@/core/sql/redact';
 import { snippets } from '@/core/sql/snippets';
 import { selectValue } from '@/core/wire/select';
 
+import { fileOf } from '../../support/backup';
 import { eventually, withPostgres } from '../../support/postgres';
-import { fileOf, scriptRun, valuesOf } from '../../support/sql';
+import { scriptRun, valuesOf } from '../../support/sql';
 
 const server = withPostgres();
 let session: TabSession;

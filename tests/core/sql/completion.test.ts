@@ -48,6 +48,9 @@ test.each([
   ['create table x (id in|', ['int']],
   ['\\d bo|', ['book']],
   ['drop table if exists au|', ['author']],
+  ['drop view |', ['titles']],
+  ['drop view if exists t|', ['titles']],
+  ['\\dv |', ['titles']],
 ])('%s starts with %j', (text, first) => {
   expect(at(text).slice(0, first.length)).toEqual(first);
 });

@@ -49,6 +49,11 @@ class Suggester {
         return want.schema === undefined
           ? this.relations(want.joining)
           : this.schemaMembers(want.schema);
+      case 'view':
+        this.tables(
+          metadata.relations.filter(({ kind, schema }) => kind === 'view' && !isSystem(schema)),
+        );
+        return ranking.keywords([]);
       case 'member':
         return this.members(want.of);
       case 'column-list': {

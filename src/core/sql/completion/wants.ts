@@ -15,6 +15,7 @@ export type Want =
         | 'join-condition'
         | 'shared-column'
         | 'target-column'
+        | 'view'
         | 'type'
         | 'function'
         | 'schema'
@@ -24,6 +25,7 @@ export type Want =
 
 const BEFORE_RELATION =
   /^(from|join|into|update|table|truncate|references|view|copy|only|vacuum|analyze)$/;
+const BEFORE_VIEW = /^((drop|alter|refresh)( materialized)? view( if exists)?|\\ d[vm])$/;
 /** Unreserved words after which an expression starts. */
 const BEFORE_EXPRESSION = /^(by|between|set|exists|values)$/;
 const ENDS_EXPRESSION =
@@ -113,6 +115,8 @@ export function wantAt(levels: Level[]): Want {
           ? 'statement'
           : 'expression',
     };
+  if (items.length < 7 && BEFORE_VIEW.test(items.map(({ key }) => key).join(' ')))
+    return { kind: 'view' };
   if (relationFollows(items, parent)) return { kind: 'relation', joining: last.key === 'join' };
 
   const first = items[0]!.key;

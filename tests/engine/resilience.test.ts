@@ -2,6 +2,7 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { sleep } from '@/core/time';
 import { execute } from '@/core/wire/select';
 import { connectionUrl } from '@/core/wire/url';
 import { asServerUser } from '@/platform/node/server-user';
@@ -144,35 +145,49 @@ test('psql and pgbench work', async () => {
     await server.start();
     await eventually(() => expect(client.isOpen).toBe(false));
   });
+});
 
-  test('a client that stops reading loses its session', async () => {
-    const { server, connect, sql } = await localServer();
-    await server.start();
-    expect(await sql("select reset_val from pg_settings where name = 'tcp_user_timeout'")).toBe(
-      '300000',
-    );
-    const client = await connect();
-    await execute(client, 'set tcp_user_timeout = 500');
-    const copyOut = { write: () => new Promise<void>(() => {}) };
-    client
-      .query('copy (select generate_series(1, 1000000000)) to stdout', { copyOut })
-      .catch(() => {});
-    await eventually(async () =>
-      expect(
-        await sql(`select count(*) from pg_stat_activity where pid = ${client.backendPid}`),
-      ).toBe('0'),
-    );
-    await client.close();
-  });
+test('a client that stops reading loses its session', async () => {
+  const { server, connect, sql } = await localServer();
+  await server.start();
+  expect(await sql("select reset_val from pg_settings where name = 'tcp_user_timeout'")).toBe(
+    '300000',
+  );
+  const client = await connect();
+  await execute(client, 'set tcp_user_timeout = 500');
+  const copyOut = { write: () => new Promise<void>(() => {}) };
+  client
+    .query('copy (select generate_series(1, 1000000000)) to stdout', { copyOut })
+    .catch(() => {});
+  await eventually(async () =>
+    expect(
+      await sql(`select count(*) from pg_stat_activity where pid = ${client.backendPid}`),
+    ).toBe('0'),
+  );
+  await client.close();
+});
 
-  test('the work of a client that vanished is given up', async () => {
-    const { server, connect, sql } = await localServer();
-    await server.start();
-    const client = await connect();
-    execute(client, 'do $$ begin loop end loop; end $$').catch(() => {});
-    const state = () => sql(`select state from pg_stat_activity where pid = ${client.backendPid}`);
-    await eventually(async () => expect(await state()).toBe('active'));
-    await client.close();
-    await eventually(async () => expect(await state()).toBeNull());
+test('the work of a client that vanished is given up', async () => {
+  const { server, connect, sql } = await localServer();
+  await server.start();
+  const client = await connect();
+  execute(client, 'do $$ begin loop end loop; end $$').catch(() => {});
+  const state = () => sql(`select state from pg_stat_activity where pid = ${client.backendPid}`);
+  await eventually(async () => expect(await state()).toBe('active'));
+  await client.close();
+  await eventually(async () => expect(await state()).toBeNull());
+});
+
+test('a client that waits, or reads slowly, keeps its session', async () => {
+  const { server, connect } = await localServer();
+  await server.start();
+  const client = await connect();
+  await execute(client, 'set client_connection_check_interval = 20');
+  const copyOut = { write: () => sleep(2) };
+  await execute(client, 'select pg_sleep(0.3)');
+  const copied = await execute(client, 'copy (select generate_series(1, 2000000)) to stdout', {
+    copyOut,
   });
+  expect(copied.commandTag).toBe('COPY 2000000');
+  await client.close();
 });

@@ -25,6 +25,8 @@ const defaults: Settings = {
   min_wal_size: '8MB',
   max_wal_size: '128MB',
   random_page_cost: 1.1,
+  client_connection_check_interval: '2s',
+  tcp_user_timeout: '5min',
   shared_preload_libraries: 'pg_stat_statements',
   'pg_stat_statements.max': 500,
   // It would keep the text of ALTER ROLE ... PASSWORD.
@@ -37,8 +39,6 @@ const defaults: Settings = {
 
 const defaultsByEngine: Record<EngineKind, Settings> = {
   'multi-process': {
-    client_connection_check_interval: '2s',
-    tcp_user_timeout: '5min',
     // An index is built by as many processes as get 32 MB each.
     maintenance_work_mem: '96MB',
   },

@@ -11,8 +11,6 @@ type Settings = Record<string, string | number>;
 const defaults: Settings = {
   max_connections: 20,
   superuser_reserved_connections: 2,
-  // A restore holds a lock on all that it creates. Past this, the engine's spare memory serves.
-  max_locks_per_transaction: 256,
   shared_buffers: '32MB',
   work_mem: '16MB',
   min_dynamic_shared_memory: '8MB',

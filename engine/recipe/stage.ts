@@ -14,9 +14,7 @@ import {
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
-import { lock } from 'proper-lockfile';
-
-import { cacheDirectory } from '../../tools/setup/cache';
+import { cacheDirectory, waitForLock } from '../../tools/setup/cache';
 
 export const parallelJobs = `-j${availableParallelism()}`;
 
@@ -80,11 +78,7 @@ export async function stage(
   const finished = join(directory, '.finished');
   if (existsSync(finished)) return directory;
 
-  const release = await lock(directory, {
-    realpath: false,
-    stale: 30_000,
-    retries: { retries: 3600, factor: 1, minTimeout: 1000 },
-  });
+  const release = await waitForLock(directory);
   const startedAt = Date.now();
   const report = (state: string) =>
     console.error(`Engine: ${name} ${state} (${Math.round((Date.now() - startedAt) / 1000)} s)`);

@@ -1,8 +1,16 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { dirname, join, relative } from 'node:path';
 
-import { projectRoot } from './cache';
+import { projectRoot, waitForLock } from './cache';
 import { localBinary, runQuietly } from './run';
 
 export const expoEnvironment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
@@ -32,18 +40,26 @@ async function ensureExport(name: string, options: string[]): Promise<string> {
   const directory = join(projectRoot, '.cache', 'export', name);
   const stamp = join(directory, '.source-hash');
   const hash = sourceHash();
-  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === hash) return directory;
+  const isCurrent = () => existsSync(stamp) && readFileSync(stamp, 'utf8') === hash;
+  if (isCurrent()) return directory;
 
-  console.error(`Bundling the app (${name})`);
-  const unfinished = `${directory}-unfinished`;
-  await runQuietly(localBinary('expo'), ['export', ...options, '--output-dir', unfinished], {
-    ...expoEnvironment,
-    NODE_ENV: 'production',
-  });
-  rmSync(directory, { recursive: true, force: true });
-  renameSync(unfinished, directory);
-  writeFileSync(stamp, hash);
-  return directory;
+  mkdirSync(dirname(directory), { recursive: true });
+  const release = await waitForLock(directory);
+  try {
+    if (isCurrent()) return directory;
+    console.error(`Bundling the app (${name})`);
+    const unfinished = `${directory}-unfinished`;
+    await runQuietly(localBinary('expo'), ['export', ...options, '--output-dir', unfinished], {
+      ...expoEnvironment,
+      NODE_ENV: 'production',
+    });
+    rmSync(directory, { recursive: true, force: true });
+    renameSync(unfinished, directory);
+    writeFileSync(stamp, hash);
+    return directory;
+  } finally {
+    await release();
+  }
 }
 
 /** The folder of the preview's bundle, made again when a source file has changed. */

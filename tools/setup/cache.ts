@@ -2,6 +2,8 @@ import { mkdirSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 
+import { lock } from 'proper-lockfile';
+
 export const projectRoot = join(__dirname, '..', '..');
 
 export const isRoot = process.getuid?.() === 0;
@@ -19,3 +21,13 @@ export function cacheDirectory(...segments: string[]): string {
   mkdirSync(directory, { recursive: true });
   return directory;
 }
+
+/** Keeps two commands from building the same folder at once. Gives the function that lets go. */
+export const waitForLock = (directory: string) =>
+  lock(directory, {
+    realpath: false,
+    stale: 30_000,
+    retries: { retries: 3600, factor: 1, minTimeout: 1000 },
+    // Installing packages can block this process for longer than a lock stays fresh.
+    onCompromised: () => undefined,
+  });

@@ -16,3 +16,7 @@ export interface QueryResult extends QueryOutcome {
   /** Where the error points in the text that was run, in UTF-16 units. */
   errorOffset: number | null;
 }
+
+/** False for a statement such as BEGIN, which neither returns nor affects rows. */
+export const countsRows = ({ columns, commandTag }: QueryOutcome): boolean =>
+  columns.length > 0 || /\d$/.test(commandTag ?? '');

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import type { NewHistoryEntry } from '@/core/history/history-log';
-import type { QueryResult } from '@/core/run/query-result';
+import { countsRows, type QueryResult } from '@/core/run/query-result';
 import { BYTE_BUDGET, changesCatalog, ScriptRun, type RunOptions } from '@/core/run/script-run';
 import { pickFile } from '@/platform/user-files';
 
@@ -77,7 +77,8 @@ export async function runInTab(
     explain,
     pickFile,
     beforeDatabaseChange: () => poolOf(connectionId).releaseCatalog(),
-    onResult({ status, sql, startedAt, durationMs, rowCount, error }) {
+    onResult(result) {
+      const { status, sql, startedAt, durationMs, rowCount, error } = result;
       repaint ??= setTimeout(() => {
         paintDelay = Math.min(paintDelay * 2, SLOWEST_PAINT_MS);
         paint(true);
@@ -95,7 +96,7 @@ export async function runInTab(
         startedAt,
         durationMs,
         status,
-        rowCount: error ? null : rowCount,
+        rowCount: !error && countsRows(result) ? rowCount : null,
         errorCode: error?.code ?? null,
       });
     },

@@ -4,7 +4,7 @@ import { memo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { planOf } from '@/core/results/plan';
-import type { QueryResult } from '@/core/run/query-result';
+import { countsRows, type QueryResult } from '@/core/run/query-result';
 import { useSettings } from '@/features/settings/store';
 import {
   Badge,
@@ -43,11 +43,12 @@ interface ResultProps {
 export const hasGrid = (result: QueryResult): boolean =>
   result.columns.length > 0 && result.status !== 'error' && !planOf(result);
 
-function countOf({ columns, rowCount, commandTag, status }: QueryResult): string | null {
+function countOf(result: QueryResult): string | null {
+  const { columns, rowCount, status } = result;
+  if (status === 'error' || !countsRows(result)) return null;
   const rows = formatCountOf(rowCount, 'row');
-  if (status === 'error' || status === 'not-run') return null;
-  if (columns.length > 0) return `${rows} ${status === 'ok' ? 'returned' : 'so far'}`;
-  return /\d$/.test(commandTag ?? '') ? `${rows} affected` : null;
+  if (columns.length === 0) return `${rows} affected`;
+  return `${rows} ${status === 'ok' ? 'returned' : 'so far'}`;
 }
 
 function Heading({

@@ -57,10 +57,11 @@ async function tour(size: keyof typeof sizes, colorScheme: 'dark' | 'light') {
     await answerPrompt(page, 'Best customers', 'Save');
     await see(page, 'Saved to favorites');
     await text(page, 'Saved to favorites').waitFor({ state: 'hidden' });
-    await runSql(page, 'BEGIN;\nTABLE products;\nSELECT nme FROM products;');
-    await shoot('error');
+    await runSql(page, 'TABLE orders;');
     await setSql(page, 'SELECT *\nFROM orders o\nJOIN customers c ON ');
     await shoot('completion');
+    await runSql(page, 'BEGIN;\nTABLE products;\nSELECT nme FROM products;');
+    await shoot('error');
     for (const [tab, landmark] of [
       ['History', /error 42703/],
       ['Favorites', 'monthly'],

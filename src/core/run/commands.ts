@@ -1,6 +1,6 @@
 import { columnsQuery } from '../catalog/columns';
 import type { ByteSource, PickedFile } from '../ports/streams';
-import { commandWords, parseCommand } from '../sql/command-line';
+import { commandNames, commandWords, parseCommand } from '../sql/command-line';
 import { tokenize } from '../sql/lexer';
 import { withoutByteOrderMark } from '../text-file';
 import { clientMessage, SqlError } from '../wire/errors';
@@ -19,8 +19,7 @@ export interface CommandContext {
   pickFile(path: string): Promise<PickedFile | null>;
 }
 
-const SUPPORTED =
-  '\\c, \\l, \\d, \\dt, \\dv, \\dm, \\ds, \\di, \\dn, \\du, \\df, \\dp, \\dx and \\copy';
+const SUPPORTED = commandNames.map((name) => `\\${name}`).join(', ');
 
 const refuse = (message: string, code = '0A000') => new SqlError(clientMessage(code, message));
 const done = (commandTag: string): QueryOutcome => ({ ...emptyOutcome(), commandTag });

@@ -19,7 +19,6 @@ const kindColors: Partial<Record<SuggestionKind, ColorName>> = {
   function: 'function',
   type: 'type',
   table: 'accentText',
-  view: 'accentText',
 };
 
 export function SuggestionStrip() {

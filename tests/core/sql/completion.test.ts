@@ -14,6 +14,8 @@ beforeAll(async () => {
     create table book (id int, author_id int references author, title text, "Page Count" int);
     create table "OrderLine" (qty int); create table "user" (login text); create table t (id int); create table tags (tag text);
     create schema hr; create table hr.staff (badge int); create view titles as select title from book;
+    create table review (author_id int, stars int); create sequence counter;
+    create function shelf() returns setof author as 'table author' language sql;
     create function twice(n int) returns int return n * 2;`);
   metadata = await readMetadata(await server.connect(database));
 });
@@ -51,6 +53,32 @@ test.each([
   ['drop view |', ['titles']],
   ['drop view if exists t|', ['titles']],
   ['\\dv |', ['titles']],
+  ['select distinct | from author', ['id', 'name']],
+  ['select distinct on (id) na| from author', ['name']],
+  ['select * from author where id is distinct from |', ['id', 'name']],
+  ['insert into book (title) select | from author', ['id', 'name', 'author']],
+  ['insert into book (title) select name from author returning ti|', ['title']],
+  ['insert into author values (1) on conflict (id) do update set name = excluded.n|', ['name']],
+  ['select * from book b join au|', ['author', 'author ON author.id = b.author_id']],
+  ['select * from book b join review r on |', ['r.author_id = b.author_id']],
+  ['select ai| from book', ['author_id']],
+  ['select | from shelf()', ['id', 'name']],
+  ["select e.| from jsonb_each('{}') e", ['key', 'value']],
+  ['select * from generate_se|', ['generate_series']],
+  ['select s.| from staff s', ['badge']],
+  ['select * from (hr.|', ['staff']],
+  ['create table x (a int references author (|', ['id', 'name']],
+  ['create table x (a int, b int, primary key (a, |', ['b']],
+  ['alter table only author add column born da|', ['date']],
+  ['alter table author drop |', ['id', 'name', 'COLUMN']],
+  ['drop index if exists |', ['author_pkey']],
+  ['alter sequence |', ['counter']],
+  ['create extension if not exists uu|', ['"uuid-ossp"']],
+  ['revoke select on book from |', ['postgres']],
+  ['show work|', ['work_mem']],
+  ['set search_path to |', ['hr', 'public']],
+  ['explain analyze select * from bo|', ['book']],
+  ['\\d|', ['d', 'dt']],
 ])('%s starts with %j', (text, first) => {
   expect(at(text).slice(0, first.length)).toEqual(first);
 });
@@ -69,12 +97,41 @@ test.each([
   ['insert into book (id, |', ['author_id', 'title', '"Page Count"']],
   ['update author set id = 1, |', ['id', 'name']],
   ['select * from author join book using (|', ['id']],
+  ['alter table book rename to |', []],
   ["select 'from |", []],
   ['select 1 -- from |', []],
   ['select /* from | */', []],
   ['select $$ from |$$', []],
 ])('%s offers exactly %j', (text, all) => {
   expect(at(text)).toEqual(all);
+});
+
+test.each([
+  ['select * from book |', 'WHERE'],
+  ['select * from book b left |', 'JOIN'],
+  ['select * from book b join author a |', 'ON'],
+  ['select * from book where title |', 'IS NULL'],
+  ['select * from book where title is not |', 'NULL'],
+  ['select * from book where title not |', 'IN'],
+  ["select * from book where title = 'a' |", 'AND'],
+  ['select * from book order |', 'BY'],
+  ['select * from book order by title |', 'DESC'],
+  ['select case when id > 1 |', 'THEN'],
+  ['select case when id > 1 then 2 end |', 'FROM'],
+  ['select count(*) over (|', 'PARTITION BY'],
+  ['with w as (select 1) |', 'SELECT'],
+  ['insert |', 'INTO'],
+  ['insert into hr.staff (badge) |', 'VALUES'],
+  ['update book b |', 'SET'],
+  ['delete from book |', 'WHERE'],
+  ['create |', 'TABLE'],
+  ['create temp table x (id int |', 'NOT NULL'],
+  ['create unique index i |', 'ON'],
+  ['alter table book |', 'ADD COLUMN'],
+  ['grant select on book |', 'TO'],
+  ['begin isolation level |', 'READ COMMITTED'],
+])('the likeliest keyword after %s is %s', (text, keyword) => {
+  expect(at(text)[0]).toBe(keyword);
 });
 
 test('an edit far above the cursor in a long script is noticed', () => {

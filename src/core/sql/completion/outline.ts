@@ -18,6 +18,10 @@ export interface Level {
   before: number;
 }
 
+/** Whether the item is the FROM of IS [NOT] DISTINCT FROM, which opens no clause. */
+export const isComparison = (items: Item[], at: number): boolean =>
+  items[at - 1]?.key === 'distinct' && /^(is|not)$/.test(items[at - 2]?.key ?? '');
+
 /** A statement longer than this is data, not something being typed. */
 const MAX_BEFORE = 50_000;
 const MAX_AFTER = 5000;

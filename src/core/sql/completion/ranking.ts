@@ -1,17 +1,8 @@
 import { quoteIfNeeded } from '../quoting';
-import { allKeywords } from './vocabulary';
+import { allKeywords, commonKeywords } from './vocabulary';
 
 export type SuggestionKind =
-  | 'table'
-  | 'view'
-  | 'column'
-  | 'alias'
-  | 'join'
-  | 'function'
-  | 'schema'
-  | 'type'
-  | 'name'
-  | 'keyword';
+  'table' | 'column' | 'alias' | 'join' | 'function' | 'schema' | 'type' | 'name' | 'keyword';
 
 export interface Suggestion {
   kind: SuggestionKind;
@@ -24,8 +15,12 @@ const MAX_SUGGESTIONS = 50;
 export class Ranking {
   private readonly close: Suggestion[] = [];
   private readonly loose: Suggestion[] = [];
+  /** Matches order_items for "oi". */
+  private readonly initials: RegExp | undefined;
 
-  constructor(private readonly typed: string) {}
+  constructor(private readonly typed: string) {
+    if (/^[a-z]{2,5}$/.test(typed)) this.initials = new RegExp(`^${[...typed].join('[^_]*_')}`);
+  }
 
   add<Entry>(
     entries: readonly Entry[],
@@ -36,10 +31,10 @@ export class Ranking {
     for (const entry of entries) {
       const name = nameOf(entry).toLowerCase();
       const at = name.indexOf(this.typed);
-      if (at < 0) continue;
+      if (at < 0 && !(name[0] === this.typed[0] && this.initials?.test(name))) continue;
       if (name === this.typed) this.close.splice(groupStart, 0, suggest(entry));
       else if (at === 0 && this.close.length < MAX_SUGGESTIONS) this.close.push(suggest(entry));
-      else if (this.typed.length > 1 && at > 0 && this.loose.length < MAX_SUGGESTIONS)
+      else if (at !== 0 && this.typed.length > 1 && this.loose.length < MAX_SUGGESTIONS)
         this.loose.push(suggest(entry));
     }
   }
@@ -51,7 +46,7 @@ export class Ranking {
   /** Only by their start, and the rarer ones only once something is typed. */
   keywords(likely: string[]): void {
     const start = this.typed.toUpperCase();
-    for (const list of [likely, start ? allKeywords : []]) {
+    for (const list of start ? [likely, commonKeywords, allKeywords] : [likely]) {
       this.names(
         'keyword',
         list.filter((word) => word.startsWith(start)),

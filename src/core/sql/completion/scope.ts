@@ -1,5 +1,5 @@
-import type { Relation } from '../../catalog/metadata';
-import type { Item, Level } from './outline';
+import type { Metadata, Relation } from '../../catalog/metadata';
+import { isComparison, type Item, type Level } from './outline';
 
 /** Something that a query reads from. */
 export interface Source {
@@ -10,36 +10,56 @@ export interface Source {
   index: number;
 }
 
-export type FindRelation = (schema: string | undefined, name: string) => Relation | undefined;
 type CommonTables = Map<string, string[]>;
 
 const SET_OPERATORS = new Set(['union', 'intersect', 'except']);
 const OPENS_SOURCES = new Set(['from', 'join', 'update', 'into', 'using', 'table', 'copy']);
-export const ENDS_SOURCES = new Set(
+const ENDS_SOURCES = new Set(
   'select where group order having limit offset window returning set values fetch for conflict when'.split(
     ' ',
   ),
 );
 const NEVER_AN_ALIAS = new Set([...ENDS_SOURCES, 'add', 'alter', 'drop', 'rename', 'overriding']);
 
-const namesIn = (items: Item[]) =>
+export const namesIn = (items: Item[]): string[] =>
   items.flatMap(({ name }, index) =>
     name !== undefined && (index === 0 || items[index - 1]!.key === ',') ? name : [],
   );
 
+/** The items whose sources the cursor can see: one arm of a UNION, or one side of an INSERT. */
+function reachOf({ items, before }: Level): [start: number, end?: number] {
+  const insert = items.findIndex(
+    ({ key }, at) => key === 'insert' && items[at + 1]?.key === 'into',
+  );
+  const next = (pattern: RegExp) =>
+    insert < 0 ? -1 : items.findIndex(({ key }, at) => at > insert && pattern.test(key));
+  const [rows, afterRows] = [next(/^(select|values)$/), next(/^(conflict|returning)$/)];
+  if (rows >= before || (rows >= 0 && afterRows >= 0 && afterRows < before)) return [0, rows];
+  const isOperator = ({ key }: Item) => SET_OPERATORS.has(key);
+  const start = Math.max(items.slice(0, before).findLastIndex(isOperator) + 1, rows);
+  const end = items.findIndex((item, index) => index >= before && isOperator(item));
+  return [start, end < 0 ? undefined : end];
+}
+
 /** Reads what names mean within one statement. */
 export class ScopeReader {
-  constructor(private readonly findRelation: FindRelation) {}
+  constructor(private readonly metadata: Metadata) {}
+
+  /** A name that is not on the search path is looked for everywhere: the tab may have set its own. */
+  findRelation(schema: string | undefined, name: string | undefined): Relation | undefined {
+    const named = this.metadata.relations.filter((relation) => relation.name === name);
+    const inSchema = (wanted: string) => named.find((found) => found.schema === wanted);
+    if (schema !== undefined) return inSchema(schema);
+    return this.metadata.searchPath.map(inSchema).find(Boolean) ?? named[0];
+  }
 
   /** The sources at each level, innermost first, and the WITH queries in reach. */
   read(levels: Level[]): { sources: Source[][]; commonTables: CommonTables } {
     let commonTables: CommonTables = new Map();
-    const sources = [...levels].reverse().map(({ items, before }) => {
-      commonTables = this.commonTablesOf(items, commonTables);
-      const isOperator = ({ key }: Item) => SET_OPERATORS.has(key);
-      const start = items.slice(0, before).findLastIndex(isOperator) + 1;
-      const end = items.findIndex((item, index) => index >= before && isOperator(item));
-      return this.sourcesOf(items.slice(0, end < 0 ? undefined : end), commonTables, start);
+    const sources = [...levels].reverse().map((level) => {
+      commonTables = this.commonTablesOf(level.items, commonTables);
+      const [start, end] = reachOf(level);
+      return this.sourcesOf(level.items.slice(0, end), commonTables, start);
     });
     return { sources: sources.reverse(), commonTables };
   }
@@ -65,12 +85,12 @@ export class ScopeReader {
     let inList = false;
     for (let at = start; at < items.length; at++) {
       const { key } = items[at]!;
-      const before = items[at - 1]?.key;
+      if (isComparison(items, at)) continue;
       if (ENDS_SOURCES.has(key)) inList = false;
-      if (key === 'from' && before !== 'distinct') inList = true;
+      if (key === 'from') inList = true;
       const isJoinList = key === 'using' && items[at + 1]?.group && items[0]?.key !== 'merge';
       const opens =
-        (OPENS_SOURCES.has(key) && before !== 'distinct' && !isJoinList) ||
+        (OPENS_SOURCES.has(key) && !isJoinList) ||
         (key === ',' && inList) ||
         (key === 'on' && items[0]?.key === 'create' && !inList);
       if (opens) sources.push(...this.sourceAt(items, at + 1, commonTables));
@@ -94,6 +114,9 @@ export class ScopeReader {
     const common = name !== undefined && schema === undefined ? commonTables.get(name) : undefined;
     const relation = name !== undefined && !common ? this.findRelation(schema, name) : undefined;
     const isCall = name !== undefined && !relation && !common && items[at]?.group;
+    const call = isCall
+      ? this.metadata.tableFunctions.find((known) => known.name === name)
+      : undefined;
     if (isCall) at++;
     if (items[at]?.key === 'as') at++;
     const alias = NEVER_AN_ALIAS.has(items[at]?.key ?? '') ? undefined : items[at]?.name;
@@ -103,7 +126,7 @@ export class ScopeReader {
         : [];
     const columns = first.group
       ? this.outputOf(first.group, commonTables)
-      : (common ?? relation?.columns ?? []);
+      : (common ?? (relation ?? call)?.columns ?? []);
     const known = alias ?? name;
     return known === undefined
       ? []

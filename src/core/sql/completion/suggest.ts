@@ -1,16 +1,14 @@
-import type { Metadata, Relation } from '../../catalog/metadata';
+import type { Metadata } from '../../catalog/metadata';
+import { commandNames } from '../command-line';
 import { qualifiedName, quoteIfNeeded } from '../quoting';
+import { joinConditions } from './joins';
+import { ObjectNames } from './object-names';
 import { outlineAt, type Level } from './outline';
 import { Ranking, type Suggestion } from './ranking';
-import { outputNames, ScopeReader, type Source } from './scope';
-import {
-  afterValue,
-  commonFunctions,
-  commonTypes,
-  inExpression,
-  statementStarts,
-} from './vocabulary';
-import { wantAt, type Want } from './wants';
+import type { NameKind } from './rules';
+import { namesIn, outputNames, ScopeReader, type Source } from './scope';
+import { commonFunctions, commonTypes, inExpression } from './vocabulary';
+import { wantAt } from './wants';
 
 export interface Completions {
   /** The text that a suggestion replaces. */
@@ -19,9 +17,10 @@ export interface Completions {
   suggestions: Suggestion[];
 }
 
-const isSystem = (schema: string) => schema === 'pg_catalog' || schema === 'information_schema';
+const IN_A_SCHEMA = /^(relation|joined-relation|view|index|sequence|function)$/;
 
 class Suggester {
+  private readonly scope: ScopeReader;
   private readonly sources: Source[][];
   private readonly commonTables: Map<string, string[]>;
   /** The sources of the innermost query. */
@@ -32,90 +31,90 @@ class Suggester {
     private readonly levels: Level[],
     private readonly ranking: Ranking,
   ) {
-    const scope = new ScopeReader((schema, name) => this.findRelation(schema, name)).read(levels);
-    this.sources = scope.sources;
-    this.commonTables = scope.commonTables;
+    this.scope = new ScopeReader(metadata);
+    ({ sources: this.sources, commonTables: this.commonTables } = this.scope.read(levels));
     this.nearest = this.sources.find((level) => level.length > 0) ?? [];
   }
 
-  offer(want: Want): void {
-    const { ranking, metadata, nearest } = this;
-    switch (want.kind) {
-      case 'statement':
-        return ranking.keywords(statementStarts);
-      case 'keyword':
-        return ranking.keywords(afterValue);
+  offer(kind: NameKind, schema?: string): void {
+    const { ranking, metadata, nearest, levels } = this;
+    const objects = new ObjectNames(metadata, ranking, schema);
+    switch (kind) {
       case 'relation':
-        return want.schema === undefined
-          ? this.relations(want.joining)
-          : this.schemaMembers(want.schema);
+      case 'joined-relation':
+        if (schema === undefined) ranking.names('table', [...this.commonTables.keys()]);
+        return objects.relations(kind === 'relation' ? [] : this.sourcesBeforeCursor(0));
       case 'view':
-        this.tables(
-          metadata.relations.filter(({ kind, schema }) => kind === 'view' && !isSystem(schema)),
+        return objects.own(
+          'table',
+          metadata.relations.filter((relation) => relation.kind === 'view'),
         );
-        return ranking.keywords([]);
-      case 'member':
-        return this.members(want.of);
-      case 'column-list': {
-        const listed = this.levels[0]?.items.map(({ name }) => name);
-        const columns = this.findRelation(want.schema, want.table)?.columns ?? [];
-        return ranking.names(
-          'column',
-          columns.filter((name) => !listed?.includes(name)),
-        );
-      }
+      case 'index':
+        return objects.own('name', metadata.indexes);
+      case 'sequence':
+        return objects.own('name', metadata.sequences);
+      case 'function':
+        objects.functions();
+        return objects.schemas();
       case 'target-column':
-        return ranking.names('column', nearest[0]?.columns ?? []);
+        return this.unlistedColumns(nearest[0]?.columns);
+      case 'defined-column':
+        return this.unlistedColumns(namesIn(levels[1]?.items ?? []));
+      case 'referenced-column': {
+        const { items, before } = levels[1]!;
+        const [owner, dot, table] = [4, 3, 2].map((back) => items[before - back]);
+        const written = dot?.key === '.' ? owner?.name : undefined;
+        return this.unlistedColumns(this.scope.findRelation(written, table?.name)?.columns);
+      }
       case 'shared-column': {
         const [joined, ...earlier] = this.sourcesBeforeCursor(1);
-        return ranking.names(
-          'column',
-          joined?.columns.filter((name) => earlier.some(({ columns }) => columns.includes(name))) ??
-            [],
-        );
+        const isShared = (name: string) => earlier.some(({ columns }) => columns.includes(name));
+        return this.unlistedColumns(joined?.columns.filter(isShared));
       }
       case 'join-condition': {
         const [joined, ...earlier] = this.sourcesBeforeCursor(0);
         if (joined)
-          ranking.names(
-            'join',
-            earlier.flatMap((other) => this.conditions(joined, other)),
-            String,
-          );
+          ranking.names('join', joinConditions(metadata.foreignKeys, joined, earlier), String);
         return this.expression();
       }
       case 'ordering': {
-        const items = this.levels[0]?.items ?? [];
-        ranking.names(
-          'column',
-          outputNames(
-            items,
-            items.findIndex(({ key }) => key === 'select'),
-            [],
-          ).filter((name) => !commonFunctions.includes(name)),
-        );
+        const { items } = levels[0]!;
+        const select = items.findIndex(({ key }) => key === 'select');
+        const isColumn = (name: string) => !commonFunctions.includes(name);
+        ranking.names('column', outputNames(items, select, []).filter(isColumn));
         return this.expression();
       }
       case 'expression':
         return this.expression();
       case 'type':
         return ranking.names('type', [...commonTypes, ...metadata.types], String);
-      case 'function':
-        return this.functions(metadata.searchPath);
       case 'schema':
         return ranking.names('schema', metadata.schemas);
       case 'role':
         return ranking.names('name', metadata.roles);
       case 'database':
         return ranking.names('name', metadata.databases);
+      case 'extension':
+        return ranking.names('name', metadata.extensions);
+      case 'setting':
+        return ranking.names('name', metadata.settings, String);
+      case 'command':
+        return ranking.names('keyword', commandNames, String);
     }
   }
 
-  private findRelation(schema: string | undefined, name: string): Relation | undefined {
-    const named = this.metadata.relations.filter((relation) => relation.name === name);
-    return (schema === undefined ? this.metadata.searchPath : [schema]).flatMap((wanted) =>
-      named.filter((found) => found.schema === wanted),
-    )[0];
+  /** After a dot: a schema's objects, or the columns of an alias or a table. */
+  offerMembers(qualifier: string, kind: NameKind = 'expression'): void {
+    const isSchema = this.metadata.schemas.includes(qualifier);
+    if (isSchema && IN_A_SCHEMA.test(kind)) return this.offer(kind, qualifier);
+    const source =
+      qualifier === 'excluded'
+        ? this.nearest[0]
+        : this.sources.flat().find(({ alias }) => alias === qualifier);
+    const owner = source ?? (isSchema ? undefined : this.scope.findRelation(undefined, qualifier));
+    if (owner?.columns.length) return this.ranking.names('column', owner.columns);
+    this.offer('relation', qualifier);
+    this.offer('function', qualifier);
   }
 
   /** Latest first. */
@@ -125,115 +124,22 @@ class Suggester {
       .reverse();
   }
 
-  private conditions(joined: Pick<Source, 'alias' | 'relation'>, other: Source): string[] {
-    const is = ([schema, name]: [string, string], relation?: Relation) =>
-      name === relation?.name && schema === relation.schema;
-    const equate = (ours: string[], theirs: string[]) =>
-      ours
-        .map(
-          (column, at) =>
-            `${qualifiedName(joined.alias, column)} = ${qualifiedName(other.alias, theirs[at]!)}`,
-        )
-        .join(' AND ');
-    const found: string[] = [];
-    for (const { table, target, columns, targetColumns } of this.metadata.foreignKeys) {
-      if (is(table, joined.relation) && is(target, other.relation))
-        found.push(equate(columns, targetColumns));
-      if (is(target, joined.relation) && is(table, other.relation))
-        found.push(equate(targetColumns, columns));
-    }
-    return found;
-  }
-
-  private tables(relations: Relation[], qualify = true): void {
-    const { searchPath } = this.metadata;
-    this.ranking.add(
-      relations,
-      ({ name }) => name,
-      ({ kind, schema, name }) => ({
-        kind,
-        insert:
-          qualify && !searchPath.includes(schema)
-            ? qualifiedName(schema, name)
-            : quoteIfNeeded(name),
-      }),
-    );
-  }
-
-  private relations(joining = false): void {
-    const { relations, searchPath, schemas, foreignKeys } = this.metadata;
-    const present = new Set(joining ? this.nearest.map(({ relation }) => relation?.name) : []);
-    const linked = new Set<string>();
-    for (const { table, target } of joining ? foreignKeys : []) {
-      if (present.has(table[1])) linked.add(target[1]);
-      if (present.has(target[1])) linked.add(table[1]);
-    }
-    const groups: Record<'linked' | 'visible' | 'elsewhere' | 'system', Relation[]> = {
-      linked: [],
-      visible: [],
-      elsewhere: [],
-      system: [],
-    };
-    for (const relation of relations) {
-      const own = searchPath.includes(relation.schema) ? 'visible' : 'elsewhere';
-      groups[
-        isSystem(relation.schema)
-          ? 'system'
-          : own === 'visible' && linked.has(relation.name)
-            ? 'linked'
-            : own
-      ].push(relation);
-    }
-    this.ranking.names('table', [...this.commonTables.keys()]);
-    this.tables([...groups.linked, ...groups.visible]);
-    this.tables(groups.elsewhere);
+  private unlistedColumns(columns: string[] = []): void {
+    const listed = namesIn(this.levels[0]!.items);
     this.ranking.names(
-      'schema',
-      schemas.filter((name) => !isSystem(name)),
-    );
-    this.ranking.names('schema', schemas.filter(isSystem));
-    this.tables(groups.system.filter(({ schema }) => schema === 'pg_catalog'));
-    this.functions(searchPath);
-    this.ranking.keywords([]);
-  }
-
-  private schemaMembers(schema: string): void {
-    this.tables(
-      this.metadata.relations.filter((relation) => relation.schema === schema),
-      false,
-    );
-    this.functions([schema]);
-  }
-
-  private members(of: string): void {
-    const source =
-      of === 'excluded' ? this.nearest[0] : this.sources.flat().find(({ alias }) => alias === of);
-    const columns =
-      source?.columns ??
-      (this.metadata.schemas.includes(of) ? undefined : this.findRelation(undefined, of)?.columns);
-    if (columns) this.ranking.names('column', columns);
-    else this.schemaMembers(of);
-  }
-
-  private functions(schemas: string[]): void {
-    const { functions } = this.metadata;
-    this.ranking.add(
-      functions.filter(([schema]) => schemas.includes(schema)),
-      ([, name]) => name,
-      ([schema, name]) => ({
-        kind: 'function',
-        insert: isSystem(schema) ? name : quoteIfNeeded(name),
-      }),
+      'column',
+      columns.filter((name) => !listed.includes(name)),
     );
   }
 
   private expression(): void {
     const { ranking, nearest } = this;
-    const all = nearest.flatMap(({ alias, columns }) => columns.map((name) => ({ alias, name })));
+    const sources = this.sources.flat();
+    const outer = sources.filter((source) => !nearest.includes(source));
     const isAmbiguous = (name: string) =>
       nearest.filter(({ columns }) => columns.includes(name)).length > 1;
     ranking.add(
-      all,
+      nearest.flatMap(({ alias, columns }) => columns.map((name) => ({ alias, name }))),
       ({ name }) => name,
       ({ alias, name }) => ({
         kind: 'column',
@@ -242,19 +148,15 @@ class Suggester {
     );
     ranking.names(
       'alias',
-      this.sources.flat().map(({ alias }) => alias),
+      sources.map(({ alias }) => alias),
     );
     ranking.names(
       'column',
-      this.sources
-        .flat()
-        .filter((source) => !nearest.includes(source))
-        .flatMap(({ columns }) => columns),
+      outer.flatMap(({ columns }) => columns),
     );
     ranking.names('function', commonFunctions, String);
     ranking.names('keyword', inExpression, String);
-    this.functions(this.metadata.searchPath);
-    ranking.keywords([]);
+    this.offer('function');
   }
 }
 
@@ -263,6 +165,12 @@ export function suggest(text: string, cursor: number, metadata: Metadata): Compl
   const outline = outlineAt(text, cursor);
   if (!outline) return { from: cursor, to: cursor, suggestions: [] };
   const ranking = new Ranking(outline.typed.toLowerCase());
-  new Suggester(metadata, outline.levels, ranking).offer(wantAt(outline.levels));
+  const suggester = new Suggester(metadata, outline.levels, ranking);
+  const { names, keywords, qualifier } = wantAt(outline.levels);
+  if (qualifier !== undefined) suggester.offerMembers(qualifier, names);
+  else {
+    if (names) suggester.offer(names);
+    ranking.keywords(keywords);
+  }
   return { from: outline.from, to: outline.to, suggestions: ranking.best() };
 }

@@ -1,13 +1,9 @@
 import { partlyReservedWords, reservedWords, unreservedWords } from '../keywords';
 
-const phrases = (list: string) => list.split(/,\s*/);
+export const phrases = (list: string): string[] => list.split(/,\s*/).filter(Boolean);
 
 // Each list is in order of how often people want its entries.
-export const statementStarts =
-  phrases(`SELECT, INSERT INTO, UPDATE, DELETE FROM, CREATE TABLE, WITH, CREATE, ALTER TABLE,
-  DROP TABLE, BEGIN, COMMIT, ROLLBACK, EXPLAIN, CREATE INDEX, CREATE VIEW, ALTER, DROP, GRANT, REVOKE, TRUNCATE, VALUES, SHOW, SET`);
-
-export const afterValue =
+export const commonKeywords =
   phrases(`FROM, WHERE, AND, OR, AS, ON, JOIN, LEFT JOIN, GROUP BY, ORDER BY, LIMIT, SET, VALUES, BY,
   DESC, HAVING, IN, IS NULL, IS NOT NULL, LIKE, ILIKE, BETWEEN, INTO, TABLE, SELECT, NOT NULL, NULL, PRIMARY KEY, REFERENCES,
   DEFAULT, UNIQUE, RETURNING, THEN, WHEN, ELSE, END, INNER JOIN, USING, UNION, OFFSET, OVER, PARTITION BY, ON CONFLICT, INDEX, VIEW`);

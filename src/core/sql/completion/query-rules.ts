@@ -1,0 +1,85 @@
+import { keywords, names, type Want } from './rules';
+
+const QUERY_STARTS = 'SELECT, WITH, VALUES';
+const JOINS = 'JOIN, LEFT JOIN';
+const OTHER_JOINS = 'INNER JOIN, RIGHT JOIN, FULL JOIN, CROSS JOIN';
+const TESTS = 'IN, LIKE, ILIKE, BETWEEN';
+
+/** For queries and the statements that change rows. */
+export const queryRules: Record<string, Want> = {
+  '... cast ( ... as': names('type'),
+  '... extract (': keywords('YEAR, MONTH, DAY, HOUR, MINUTE, SECOND, EPOCH, DOW, WEEK, QUARTER'),
+  '... extract ( _': keywords('FROM'),
+  '... extract|substring|trim|overlay ( ... from|for': names('expression'),
+  '... is [not] distinct from': names('expression'),
+  '... is': keywords('NULL, NOT NULL, TRUE, FALSE, DISTINCT FROM'),
+  '... is not': keywords('NULL, TRUE, FALSE, DISTINCT FROM'),
+  '... _|()|? not': keywords(TESTS),
+  '... where|and|or|when _': keywords(`IS NULL, IS NOT NULL, ${TESTS}, NOT, AND, OR`),
+  '... over (': keywords('PARTITION BY, ORDER BY'),
+  '... filter (': keywords('WHERE'),
+  '... over ( partition': keywords('BY'),
+  '... order|group': keywords('BY'),
+  '... order|group by': names('ordering'),
+  '... order by ... nulls': keywords('LAST, FIRST'),
+  '... limit|offset': keywords(),
+  '... union|intersect|except': keywords('SELECT, ALL'),
+  '... union|intersect|except all': keywords(QUERY_STARTS),
+  '... from|join|lateral|as|materialized|exists (': keywords(QUERY_STARTS),
+  '... for': keywords('UPDATE, SHARE'),
+  '... for update|share': keywords('NOWAIT, SKIP LOCKED'),
+  with: keywords('RECURSIVE'),
+  'with [recursive] _ [()]': keywords('AS'),
+  'with ... as|materialized ()': keywords('SELECT, INSERT INTO, UPDATE, DELETE FROM'),
+
+  '[... ()] insert|merge': keywords('INTO'),
+  '... insert into _ [()]': keywords('VALUES, SELECT, DEFAULT VALUES'),
+  '... insert into _ [as _] ( [... ,]': names('target-column'),
+  '... insert into ... values ... on': keywords('CONFLICT'),
+  '... conflict|set ( [... ,]': names('target-column'),
+  '... on conflict [()]': keywords('DO NOTHING, DO UPDATE SET'),
+  '... on conflict ... do': keywords('NOTHING, UPDATE SET'),
+  '... do|then update': keywords('SET'),
+  '... update ... set': names('target-column'),
+  '[... ()] update _ [[as] _]': keywords('SET'),
+  '[... ()] delete': keywords('FROM'),
+  '... delete from _ [[as] _]': keywords('WHERE, USING, RETURNING'),
+  'merge into _ [[as] _]': keywords('USING'),
+  'merge ... when': keywords('MATCHED THEN, NOT MATCHED THEN'),
+  'merge ... matched then': keywords('UPDATE SET, INSERT, DELETE, DO NOTHING'),
+
+  '... left|right|full': keywords('JOIN, OUTER JOIN'),
+  '... inner|outer|cross|natural': keywords('JOIN'),
+  '... join [lateral]': names('joined-relation'),
+  '... from|into|update|table|only|lateral': names('relation'),
+  'delete|merge ... using': names('relation'),
+  '... using ( [... ,]': names('shared-column'),
+  '... distinct on': keywords(),
+  '... distinct on ()': names('expression'),
+  '... on': names('join-condition'),
+  '... as': keywords(),
+};
+
+/** What may follow a finished value, by the clause that it is in. */
+export const afterValueIn: Record<string, Want> = {
+  select: keywords('FROM, AS, OVER, FILTER, UNION'),
+  from: keywords(`WHERE, ${JOINS}, ORDER BY, GROUP BY, LIMIT, AS, ${OTHER_JOINS}, UNION`),
+  join: keywords('ON, USING, AS'),
+  on: keywords(`WHERE, ${JOINS}, AND, GROUP BY, ORDER BY, LIMIT, OR, ${OTHER_JOINS}`),
+  using: keywords(`WHERE, ${JOINS}, GROUP BY, ORDER BY, LIMIT, ON`),
+  where: keywords(`AND, OR, ORDER BY, GROUP BY, LIMIT, RETURNING, IS NULL, ${TESTS}`),
+  group: keywords('ORDER BY, HAVING, LIMIT'),
+  having: keywords('AND, OR, ORDER BY, LIMIT'),
+  order: keywords('DESC, ASC, LIMIT, NULLS LAST, NULLS FIRST, OFFSET'),
+  partition: keywords('ORDER BY'),
+  limit: keywords('OFFSET, FOR UPDATE'),
+  offset: keywords('LIMIT'),
+  set: keywords('WHERE, FROM, RETURNING'),
+  values: keywords('RETURNING, ON CONFLICT'),
+  conflict: keywords('RETURNING'),
+  returning: keywords('AS'),
+  case: keywords('WHEN'),
+  when: keywords('THEN, AND, OR'),
+  then: keywords('WHEN, ELSE, END'),
+  else: keywords('END'),
+};

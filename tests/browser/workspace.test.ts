@@ -72,6 +72,19 @@ test('the explorer follows DDL, shows a table and previews it', async () => {
   expect(await sqlBox(page).innerText()).toBe('SELECT *\nFROM public."Odd.Name"\nLIMIT 100;');
 });
 
+test('a table that a tab has locked holds up neither the explorer nor the way back to that tab', async () => {
+  const { page } = app;
+  await runSql(page, 'create table t (id serial primary key); begin; alter table t add n int');
+  await openWorkspaceTab(page, 'Explorer');
+  await button(page, 't').click();
+  await button(page, 'Close').click();
+  await button(page, 'Back').click();
+  await openLocalWorkspace(page);
+  await openWorkspaceTab(page, 'Explorer');
+  await button(page, 't').click();
+  await see(page, /locked by an open transaction/);
+});
+
 test('Info shows the server, and the switcher moves one tab alone', async () => {
   const { page } = app;
   await runSql(page, 'create database other');

@@ -128,8 +128,12 @@ export async function writeBackup(
     () => client,
     async () => {
       stopIfCancelled(control);
-      control.onProgress?.({ bytes: 0, activity: 'Reading the schema' });
+      control.onProgress?.({
+        bytes: 0,
+        activity: 'Waiting for any transaction that locks a table',
+      });
       await openSnapshot(client, catalog, scope);
+      control.onProgress?.({ bytes: 0, activity: 'Reading the schema' });
       const createdAt = new Date().toISOString();
       const database = (await selectValue(client, 'SELECT current_database()')) ?? '';
       const { steps, roles, omissions } = await planBackup(catalog, scope);

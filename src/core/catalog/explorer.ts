@@ -1,5 +1,6 @@
 import type { PgClient } from '../wire/pg-client';
-import { selectRecords } from '../wire/select';
+import { selectRecords, selectUnlessLocked } from '../wire/select';
+import { columnsQuery, type ColumnDescription } from './columns';
 
 export type NodeKind =
   | 'folder'
@@ -127,7 +128,7 @@ export function foldersOf(node: TreeNode): TreeNode[] | undefined {
 export async function readChildren(client: PgClient, parent: TreeNode): Promise<TreeNode[]> {
   if (!parent.children) return [];
   const { kind, query } = parent.children;
-  return (await selectRecords<Row>(client, query)).map(
+  return (await selectUnlessLocked<Row>(client, query)).map(
     ({ name, oid, schema, detail, partitioned }) => ({
       id: childId(parent.id, kind === 'database' || kind === 'schema' ? name : String(oid)),
       kind,
@@ -148,8 +149,11 @@ export async function readChildren(client: PgClient, parent: TreeNode): Promise<
   );
 }
 
+export const readColumns = (client: PgClient, table: number) =>
+  selectUnlessLocked<ColumnDescription>(client, columnsQuery(table));
+
 export const readIndexes = (client: PgClient, table: number) =>
-  selectRecords<{ name: string; definition: string }>(
+  selectUnlessLocked<{ name: string; definition: string }>(
     client,
     `select relname as name, pg_get_indexdef(indexrelid, 0, true) as definition
      from pg_index join pg_class c on c.oid = indexrelid where indrelid = ${table} order by 1`,

@@ -1,10 +1,11 @@
-import { createQueue } from '../time';
+import { createQueue, finishesWithin } from '../time';
 import type { PgClient } from '../wire/pg-client';
 import { TabSession, type SessionTarget } from './tab-session';
 
 /** Android allows 32 child processes across all apps, and each session is one. */
 const MAX_OPEN_SESSIONS = 12;
 const CATALOG_LINGER_MS = 3000;
+const RELEASE_PATIENCE_MS = 2000;
 
 /** The sessions of one connection: one for each tab, and one more for reading the catalog. */
 export class SessionPool {
@@ -58,8 +59,10 @@ export class SessionPool {
   }
 
   /** Any session in a database keeps it from being dropped, renamed or copied. */
-  releaseCatalog(): Promise<void> {
-    return this.inOrder(() => this.closeCatalog());
+  async releaseCatalog(): Promise<void> {
+    const released = this.inOrder(() => this.closeCatalog());
+    // A read that is stuck, as on a dead link, is given up rather than waited for.
+    while (!(await finishesWithin(RELEASE_PATIENCE_MS, released))) await this.closeCatalog();
   }
 
   async closeAll(): Promise<void> {
@@ -68,8 +71,9 @@ export class SessionPool {
 
   private async closeCatalog(): Promise<void> {
     clearTimeout(this.lingering);
-    await this.catalog?.client.close();
+    const closing = this.catalog?.client.close();
     this.catalog = null;
+    await closing;
   }
 
   private async makeRoom(): Promise<void> {

@@ -1,9 +1,7 @@
 import Rows3 from 'lucide-react-native/icons/rows-3';
 
-import { columnsQuery, type ColumnDescription } from '@/core/catalog/columns';
-import { readIndexes, type TreeNode } from '@/core/catalog/explorer';
+import { readColumns, readIndexes, type TreeNode } from '@/core/catalog/explorer';
 import { qualifiedName } from '@/core/sql/quoting';
-import { selectRecords } from '@/core/wire/select';
 import { runInTab } from '@/features/editor/runs';
 import { activeTab, withCatalog } from '@/features/workspace/store';
 import { Await, Badge, Button, Caption, ListRow, Sheet, Text, useLoaded } from '@/ui';
@@ -15,7 +13,7 @@ export function RelationSheet({ node, onClose }: { node: TreeNode; onClose: () =
   const openInEditor = useOpenInEditor();
   const details = useLoaded(node.id, () =>
     withCatalog(database, async (client) => ({
-      columns: await selectRecords<ColumnDescription>(client, columnsQuery(oid)),
+      columns: await readColumns(client, oid),
       indexes: await readIndexes(client, oid),
     })),
   );

@@ -245,3 +245,15 @@ test('the catalog session never blocks DROP DATABASE', async () => {
   expect(result.error).toBeNull();
   await pool.closeAll();
 });
+
+test('a catalog read that never ends is given up when its session is released', async () => {
+  const pool = new SessionPool(server.connect, () => {});
+  const stuck = pool
+    .withCatalog('postgres', (client) => client.query('select pg_sleep(600)'))
+    .catch((cause) => cause.code);
+  await pool.releaseCatalog();
+  expect(await stuck).toBe('closed');
+  const next = await pool.withCatalog('postgres', (client) => client.query('select 1'));
+  expect(next.rowCount).toBe(1);
+  await pool.closeAll();
+});

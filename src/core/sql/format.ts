@@ -1,7 +1,7 @@
 import { formatDialect, postgresql } from 'sql-formatter';
 
 import { tokenize } from './lexer';
-import type { Replacement } from './smart-punctuation';
+import type { Replacement } from './replacements';
 import { splitScript } from './splitter';
 
 /** All that the server reads of a statement. Two strings join only across a line break. */

@@ -1,35 +1,51 @@
 import { tokenize } from './lexer';
+import { applyReplacements, type Replacement } from './replacements';
+import { splitScript, type Piece } from './splitter';
 
 /** Not valid SQL, so a statement taken from history cannot set a wrong password. */
 const PLACEHOLDER = '<password removed>';
+
+const ABOUT_A_ROLE = /^(create|alter) (role|user)\b(?! mapping)/;
+
+const isSecretLink = (text: string) =>
+  /postgres(ql)?:\/\/[^\s/:@]*:[^\s/@]+@/i.test(text) ||
+  (/\bpassword\s*=/.test(text) && /\b(host|dbname)\s*=|\buser=/.test(text));
 
 function redactWithin(literal: string): string {
   const tag = /^\$[^$]*\$/.exec(literal)?.[0];
   // A DO block or a function body.
   if (tag) return tag + redactPasswords(literal.slice(tag.length));
-  const holdsOne =
-    /\bpassword\s+e?''/i.test(literal) ||
-    (/\bpassword=/.test(literal) && /\b(host|dbname|user)=/.test(literal));
-  return holdsOne ? PLACEHOLDER : literal;
+  return /\bpassword\s+e?''/i.test(literal) || isSecretLink(literal) ? PLACEHOLDER : literal;
 }
 
-export function redactPasswords(sql: string): string {
-  if (!/password/i.test(sql)) return sql;
-  let redacted = '';
-  let copiedUpTo = 0;
+function secretsIn(text: string, { kind, lead, start: offset, end }: Piece): Replacement[] {
+  const sql = text.slice(offset, end);
+  if (kind === 'command' && isSecretLink(sql))
+    return [{ from: offset + sql.search(/\s/) + 1, to: end, insert: PLACEHOLDER }];
+  const found: Replacement[] = [];
+  const isAboutRole = ABOUT_A_ROLE.test(lead);
   let afterKeyword = false;
-  for (const { kind, start, end } of tokenize(sql)) {
-    const written = sql.slice(start, end);
-    // A password in the wrong quotes is a syntax error, but still a secret.
-    const isMisquoted =
-      afterKeyword && /^["‘“]/.test(written) && /^\s*(create|alter)\s+(role|user)\b/i.test(sql);
-    if (kind === 'string' || isMisquoted) {
-      redacted +=
-        sql.slice(copiedUpTo, start) + (afterKeyword ? PLACEHOLDER : redactWithin(written));
-      copiedUpTo = end;
-    } else if (kind !== 'comment') {
-      afterKeyword = /^(password|"password")$/i.test(written);
+  for (const token of tokenize(sql)) {
+    const [from, to] = [offset + token.start, offset + token.end];
+    const written = text.slice(from, to);
+    if (token.kind === 'comment') continue;
+    if (token.kind === 'string') {
+      found.push({ from, to, insert: afterKeyword ? PLACEHOLDER : redactWithin(written) });
+    } else if (afterKeyword && isAboutRole && !/^(null|;|<)$/i.test(written)) {
+      // A mistyped clause is a syntax error, but still a secret, and where it ends is unknown.
+      return [...found, { from, to: sql.endsWith(';') ? end - 1 : end, insert: PLACEHOLDER }];
+    } else {
+      // BY ends the IDENTIFIED BY of other databases.
+      afterKeyword = /^"?password"?$/i.test(written) || (isAboutRole && /^by$/i.test(written));
     }
   }
-  return redacted + sql.slice(copiedUpTo);
+  return found;
+}
+
+export function redactPasswords(text: string): string {
+  if (!/password|identified|:\/\//i.test(text)) return text;
+  return applyReplacements(
+    text,
+    splitScript(text).flatMap((piece) => secretsIn(text, piece)),
+  );
 }

@@ -1,11 +1,6 @@
 import { tokenAt } from './lexer';
+import type { Replacement } from './replacements';
 import { lineEnd, splitScript } from './splitter';
-
-export interface Replacement {
-  from: number;
-  to: number;
-  insert: string;
-}
 
 const SMART = /[‘’“”„—–−\u00a0\u200b\ufeff]/;
 const plain: Record<string, string> = {
@@ -54,15 +49,4 @@ export function findSmartPunctuation(text: string): Replacement[] {
     at = fix.insert === '--' ? lineEnd(text, fix.to) : fix.to;
   }
   return fixes;
-}
-
-/** The replacements are in order, with offsets in the text as it was. */
-export function applyReplacements(text: string, replacements: readonly Replacement[]): string {
-  let result = '';
-  let copiedUpTo = 0;
-  for (const { from, to, insert } of replacements) {
-    result += text.slice(copiedUpTo, from) + insert;
-    copiedUpTo = to;
-  }
-  return result + text.slice(copiedUpTo);
 }

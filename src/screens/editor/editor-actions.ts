@@ -2,7 +2,8 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
 
 import type { QueryResult } from '@/core/run/query-result';
-import { applyReplacements, findSmartPunctuation } from '@/core/sql/smart-punctuation';
+import { applyReplacements } from '@/core/sql/replacements';
+import { findSmartPunctuation } from '@/core/sql/smart-punctuation';
 import { nextPiece, statementAt } from '@/core/sql/splitter';
 import { readScript } from '@/core/text-file';
 import { runInTab, useRuns } from '@/features/editor/runs';

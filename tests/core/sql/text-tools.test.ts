@@ -1,7 +1,8 @@
 import { formatScript } from '@/core/sql/format';
 import { quoteIfNeeded } from '@/core/sql/quoting';
 import { redactPasswords } from '@/core/sql/redact';
-import { applyReplacements, findSmartPunctuation } from '@/core/sql/smart-punctuation';
+import { applyReplacements } from '@/core/sql/replacements';
+import { findSmartPunctuation } from '@/core/sql/smart-punctuation';
 
 test.each([
   ['select ‘a’', "select 'a'"],
@@ -24,13 +25,26 @@ test.each([
   "do 'begin create role a password ''hunter2''; end'",
   "create user mapping for a server s options (user 'u', password 'hunter2')",
   "create subscription s connection 'host=h password=hunter2' publication p",
+  "create subscription s connection 'host = h password = hunter2' publication p",
+  "select dblink('postgresql://u:hunter2@h/db', 'select 1')",
+  'create user a password ‘hun ter2’ login',
+  'create user a with password hunter2;',
+  "/* c */ alter user a with password = 'hunter2'",
+  "create user a identified by 'hunter2'",
+  '\\c postgresql://u:hunter2@h/db',
+  '\\c "host=h password=hunter2"',
 ])('a password is removed from %j', (sql) => {
   expect(redactPasswords(sql)).not.toMatch(/hun|ter2/);
   expect(redactPasswords(sql)).toContain('<password removed>');
 });
 
-test('a column called password is left alone', () => {
-  const sql = "select password from users where note = 'forgot password'";
+test.each([
+  "select password from users where note = 'forgot password'",
+  'alter role a password null',
+  "do $$ begin execute format('create role %I password %L', who, secret); end $$",
+  "alter role a password <password removed> valid until 'infinity'",
+  "select 'postgresql://u@h:5432/db'",
+])('%j holds no password, and is left alone', (sql) => {
   expect(redactPasswords(sql)).toBe(sql);
 });
 

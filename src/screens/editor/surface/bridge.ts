@@ -1,4 +1,4 @@
-import { applyReplacements } from '@/core/sql/smart-punctuation';
+import { applyReplacements } from '@/core/sql/replacements';
 import { finishesWithin } from '@/core/time';
 
 import type { FromSurface, Selection, ToSurface } from './protocol';

@@ -1,4 +1,4 @@
-import type { Replacement } from '@/core/sql/smart-punctuation';
+import type { Replacement } from '@/core/sql/replacements';
 import type { Palette } from '@/ui/tokens';
 
 export type SurfaceCommand =

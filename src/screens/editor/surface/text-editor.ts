@@ -13,7 +13,7 @@ import { EditorView, type ViewUpdate } from '@codemirror/view';
 
 import { formatScript } from '@/core/sql/format';
 import { tokenAt } from '@/core/sql/lexer';
-import type { Replacement } from '@/core/sql/smart-punctuation';
+import type { Replacement } from '@/core/sql/replacements';
 
 import { sqlEditing, underline } from './extensions';
 import { editorLook } from './look';

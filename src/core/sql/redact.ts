@@ -5,6 +5,8 @@ import { splitScript, type Piece } from './splitter';
 /** Not valid SQL, so a statement taken from history cannot set a wrong password. */
 const PLACEHOLDER = '<password removed>';
 
+/** The placeholder's own words among them, since a favorite made from history passes through twice. */
+const NO_SECRET = /^(null|;|<|removed)$/i;
 const ABOUT_A_ROLE = /^(create|alter) (role|user)\b(?! mapping)/;
 
 const isSecretLink = (text: string) =>
@@ -31,7 +33,7 @@ function secretsIn(text: string, { kind, lead, start: offset, end }: Piece): Rep
     if (token.kind === 'comment') continue;
     if (token.kind === 'string') {
       found.push({ from, to, insert: afterKeyword ? PLACEHOLDER : redactWithin(written) });
-    } else if (afterKeyword && isAboutRole && !/^(null|;|<)$/i.test(written)) {
+    } else if (afterKeyword && isAboutRole && !NO_SECRET.test(written)) {
       // A mistyped clause is a syntax error, but still a secret, and where it ends is unknown.
       return [...found, { from, to: sql.endsWith(';') ? end - 1 : end, insert: PLACEHOLDER }];
     } else {

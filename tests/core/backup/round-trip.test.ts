@@ -62,6 +62,19 @@ describe('a database with every kind of object', () => {
   });
 });
 
+test('a check that reads a table whose rows come later does not stop the restore', async () => {
+  const database = source.newDatabase(`
+    create table z_allowed as select 1 as n;
+    create function is_allowed(int) returns boolean language sql as 'select $1 in (table public.z_allowed)';
+    create table listed (n int check (is_allowed(n))) partition by list (n);
+    create table listed_rest partition of listed default;
+    create table parent (n int check (is_allowed(n)));
+    create table child () inherits (parent);
+    insert into listed values (1); insert into child values (1);`);
+  const report = await restoreAnew(fresh, (await backUp(source, database)).text);
+  expect(pgDump(fresh, report.database)).toBe(pgDump(source, database));
+});
+
 describe('from PostgreSQL 15', () => {
   const old = withPostgres('stock-15');
 

@@ -24,7 +24,7 @@ type Constraint = Read<{
   column: number | null;
   columnClause: string;
   isLocal: boolean;
-  isValid: boolean;
+  followsRows: boolean;
 }>;
 
 /** A NOT NULL that is valid here and in no parent, so that inheriting it would weaken it. */
@@ -33,6 +33,11 @@ const IS_STRICTER_THAN_PARENTS = `o.contype = 'n' AND o.convalidated AND NOT EXI
   JOIN pg_attribute theirs ON (theirs.attrelid, theirs.attnum) = (inhparent, p.conkey[1])
   JOIN pg_attribute ours ON (ours.attrelid, ours.attname) = (inhrelid, theirs.attname)
   WHERE inhrelid = t.oid AND ours.attnum = o.conkey[1] AND p.convalidated)`;
+
+/** A CHECK whose function may look at rows that a restore has not loaded yet. */
+const MAY_READ_TABLES = `EXISTS (
+  SELECT FROM pg_depend JOIN pg_proc f ON f.oid = refobjid AND refclassid = 'pg_proc'::regclass
+  WHERE classid = 'pg_constraint'::regclass AND objid = o.oid AND f.provolatile <> 'i')`;
 
 const readConstraints = (catalog: Catalog): Promise<Constraint[]> =>
   catalog.read({
@@ -44,7 +49,8 @@ const readConstraints = (catalog: Catalog): Promise<Constraint[]> =>
     // Without ONLY, so that it reaches the children, whose copies are not written.
     sql: `CASE WHEN o.conislocal THEN format('ALTER TABLE %s ADD CONSTRAINT %I %s;',
       t.oid::regclass, o.conname, pg_get_constraintdef(o.oid)) END`,
-    columns: `t.oid AS relation, o.conislocal OR ${IS_STRICTER_THAN_PARENTS} AS "isLocal", o.convalidated AS "isValid",
+    columns: `t.oid AS relation, o.conislocal OR ${IS_STRICTER_THAN_PARENTS} AS "isLocal",
+      NOT o.convalidated OR ${MAY_READ_TABLES} AS "followsRows",
       format('CONSTRAINT %I %s', o.conname, pg_get_constraintdef(o.oid)) AS clause,
       CASE o.contype WHEN 'n' THEN o.conkey[1] END AS column,
       concat((SELECT format('CONSTRAINT %I ', o.conname) FROM pg_attribute
@@ -139,7 +145,8 @@ export async function readTables(
 
   return tables.flatMap((table) => {
     const constraints = constraintsOf(table.oid);
-    for (const constraint of constraints) if (constraint.isValid) constraint.partOf = table.key;
+    for (const constraint of constraints)
+      if (!constraint.followsRows) constraint.partOf = table.key;
 
     const parentColumns = table.bound ? [] : table.parents?.flatMap(({ oid }) => columnsOf(oid));
     // Before PostgreSQL 18 a NOT NULL is a mark on the column, not a constraint with a name.

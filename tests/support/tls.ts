@@ -51,11 +51,15 @@ export async function listen(onSocket: (socket: Socket) => void, host = '127.0.0
 
 /** Stands between the app and a server, so that a test can cut the link. */
 export async function relayTo(port: number, host?: string) {
+  const links: Socket[] = [];
   const relay = {
     refusing: false,
+    /** The open links pass nothing on from now, and do not close. */
+    silence: () => links.splice(0).forEach((socket) => socket.unpipe()),
     ...(await listen((near) => {
       if (relay.refusing) return void near.destroy();
       const far = connect(port, '127.0.0.1').on('error', () => {});
+      links.push(near, far);
       near
         .pipe(far)
         .pipe(near)

@@ -12,6 +12,7 @@ import { clientMessage, ConnectionError, SqlError, sqlStateOf } from '../wire/er
 import { emptyOutcome } from '../wire/outcome-builder';
 import type { PgClient, QueryOutcome, ServerMessage } from '../wire/pg-client';
 import { execute } from '../wire/select';
+import { Canceller } from './canceller';
 import { runCommand, type CommandContext } from './commands';
 import { explainStatement } from './explain';
 import type { QueryResult, StatementStatus } from './query-result';
@@ -22,8 +23,6 @@ export const MAX_KEPT_ROWS = 10_000;
 export const BYTE_BUDGET = 64 << 20;
 /** Left to each statement even when the budget is spent, so that a closing count still shows. */
 const MIN_BYTES = 4096;
-/** A cancel that overtakes its statement is ignored by the server, so it is repeated. */
-const CANCEL_REPEAT_MS = 500;
 
 export interface RunOptions {
   rowLimit: number;
@@ -52,16 +51,16 @@ function unitsIn(text: string, codePoints: number): number {
 /** One press of Run: the statements in order, one at a time, until the first that fails. */
 export class ScriptRun {
   readonly results: QueryResult[] = [];
-  private stoppedBy: 'user' | 'timeout' | null = null;
-  private repeater: ReturnType<typeof setTimeout> | undefined;
-  private inFlight = false;
+  private readonly canceller: Canceller;
   private bytesLeft = BYTE_BUDGET;
 
   constructor(
     private readonly session: TabSession,
     private readonly text: string,
     private readonly options: RunOptions,
-  ) {}
+  ) {
+    this.canceller = new Canceller(session, options.timeoutMs);
+  }
 
   async start(): Promise<QueryResult[]> {
     this.session.busy = true;
@@ -76,7 +75,7 @@ export class ScriptRun {
     for (let piece; (piece = nextScriptPiece(this.text, from, backslashQuotes()));) {
       from = piece.next;
       const { status } = await this.runPiece(piece, refusal);
-      if (status !== 'ok' || this.stoppedBy === 'user') break;
+      if (status !== 'ok' || this.canceller.stoppedBy === 'user') break;
     }
     for (const piece of splitScript(this.text, from, backslashQuotes())) {
       this.publish(this.blankResult(piece, 'not-run'));
@@ -85,18 +84,8 @@ export class ScriptRun {
     return this.results;
   }
 
-  cancel(by: 'user' | 'timeout' = 'user'): void {
-    this.stoppedBy = by;
-    clearTimeout(this.repeater);
-    if (!this.inFlight) return;
-    this.session.client?.cancel().then(
-      () => {
-        if (this.inFlight && this.stoppedBy)
-          this.repeater = setTimeout(() => this.cancel(by), CANCEL_REPEAT_MS);
-      },
-      // With the server out of reach, only giving up the link frees the tab.
-      () => (this.inFlight ? this.session.close() : undefined),
-    );
+  cancel(): void {
+    this.canceller.cancel('user');
   }
 
   private blankResult({ start, end }: ScriptPiece, status: StatementStatus): QueryResult {
@@ -131,28 +120,23 @@ export class ScriptRun {
     let durationMs = 0;
 
     const query = async (sql: string, copyIn = this.pastedRows(piece)) => {
-      if (this.stoppedBy === 'user')
+      if (this.canceller.stoppedBy === 'user')
         throw new SqlError(clientMessage('57014', 'Cancelled before it was sent.'));
       const client = this.session.resume();
       const keep = { rows: MAX_KEPT_ROWS, bytes: Math.max(this.bytesLeft, MIN_BYTES) };
-      const timer = setTimeout(() => this.cancel('timeout'), this.options.timeoutMs);
       const sentAt = performance.now();
-      const onProgress = (outcome: QueryOutcome) =>
-        this.publish({ ...begun, ...(partial = outcome), durationMs: performance.now() - sentAt });
-      this.stoppedBy = null;
-      this.inFlight = sent = true;
-      try {
-        return await client.query(sql, {
+      sent = true;
+      const send = (onHeard: () => void) =>
+        client.query(sql, {
           keep,
           copyIn: copyIn && this.untilStopped(copyIn),
-          onProgress,
+          onProgress: (outcome) => {
+            onHeard();
+            partial = outcome;
+            this.publish({ ...begun, ...outcome, durationMs: performance.now() - sentAt });
+          },
         });
-      } finally {
-        durationMs = performance.now() - sentAt;
-        this.inFlight = false;
-        clearTimeout(timer);
-        clearTimeout(this.repeater);
-      }
+      return this.canceller.watch(send).finally(() => (durationMs = performance.now() - sentAt));
     };
 
     let outcome: QueryOutcome;
@@ -192,7 +176,7 @@ export class ScriptRun {
     if (!error) return { status: 'ok' as const };
     const seconds = this.options.timeoutMs / 1000;
     const hint =
-      this.stoppedBy === 'timeout'
+      this.canceller.stoppedBy === 'timeout'
         ? `It ran longer than the ${seconds} s timeout, which Settings can raise.`
         : error.hint;
     if (error.code === '57014') return { status: 'cancelled' as const, error: { ...error, hint } };
@@ -242,7 +226,8 @@ export class ScriptRun {
   /** The server ignores a cancel while it waits for COPY data. */
   private untilStopped(source: ByteSource): ByteSource {
     return {
-      read: () => (this.stoppedBy ? Promise.reject(new Error('cancelled')) : source.read()),
+      read: () =>
+        this.canceller.stoppedBy ? Promise.reject(new Error('cancelled')) : source.read(),
     };
   }
 

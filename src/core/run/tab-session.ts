@@ -1,6 +1,8 @@
+import { finishesWithin } from '../time';
 import { clientMessage, ConnectionError, SqlError } from '../wire/errors';
 import type { Column, PgClient, TransactionStatus } from '../wire/pg-client';
 import { execute } from '../wire/select';
+import { CONNECT_TIMEOUT_MS } from '../wire/url';
 import { becomeRole, returnsToLoginRole } from './become-role';
 
 export interface SessionTarget {
@@ -113,8 +115,11 @@ export class TabSession {
   }
 
   /** Finds out whether a link survived a time in the background, without touching the transaction. */
-  async probe(): Promise<void> {
-    if (!this.busy) await this.client?.query('').catch(() => undefined);
+  async probe(patienceMs = CONNECT_TIMEOUT_MS): Promise<void> {
+    const { client } = this;
+    if (!client || this.busy) return;
+    const answered = client.query('').catch(() => undefined);
+    if (!(await finishesWithin(patienceMs, answered)) && this.client === client) await this.close();
   }
 
   /** In this session, which alone can see a type that its transaction has just made. */

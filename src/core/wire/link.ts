@@ -1,6 +1,7 @@
 import { errorMessage } from '../error-message';
 import type { Cryptography } from '../ports/crypto';
 import type { SocketFailure, Sockets } from '../ports/socket';
+import { finishesWithin } from '../time';
 import { codeOf, ConnectionError } from './errors';
 import type { ConnectOptions } from './pg-client';
 
@@ -8,6 +9,9 @@ export interface Transport {
   sockets: Sockets;
   crypto: Cryptography;
 }
+
+/** The socket's own timeout comes first, as it knows the cause, but it cannot bound a DNS look-up. */
+const NATIVE_LEAD_MS = 500;
 
 const tlsFor = {
   disable: 'off',
@@ -50,11 +54,14 @@ export async function openLink({ sockets, crypto }: Transport, options: ConnectO
   const { host, port, sslMode, ca, timeoutMs } = options;
   // As in libpq, "require" checks the chain when it has a CA to check it against.
   const tls = sslMode === 'require' && ca ? 'verify' : tlsFor[sslMode];
-  const link = await sockets
+  const connecting = sockets
     .connect({ host, port, tls, ca: ca || undefined, timeoutMs })
-    .catch((cause) => {
-      throw explain(cause, options);
-    });
+    .catch((cause) => Promise.reject(explain(cause, options)));
+  if (!(await finishesWithin(timeoutMs + NATIVE_LEAD_MS, connecting))) {
+    connecting.then(({ id }) => sockets.close(id)).catch(() => undefined);
+    throw timedOut(options);
+  }
+  const link = await connecting;
   if (sslMode !== 'verify-full') return link;
   if (link.certificate && (await crypto.certificateNamesHost(link.certificate, host))) return link;
   await sockets.close(link.id);

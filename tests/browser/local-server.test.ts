@@ -119,6 +119,16 @@ test('two tabs block each other, the server screen shows it, and Stop warns firs
   expect(await cells(page)).toEqual(['20']);
 });
 
+test("Stop warns of a tab's transaction even when the server admits no new session", async () => {
+  const { page } = app;
+  await openLocalWorkspace(page);
+  await runSql(page, "alter role postgres password 'forgotten'; begin; select 1");
+  await fromWorkspaceMenu(page, 'Local server');
+  await see(page, /could not log in/);
+  await button(page, 'Stop').click();
+  await see(page, '1 open transaction will be rolled back');
+});
+
 test("a session's statement is cancelled, and the session ended, from the server's screen", async () => {
   const { page } = app;
   await openLocalWorkspace(page);

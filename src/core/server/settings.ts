@@ -9,7 +9,7 @@ type Settings = Record<string, string | number>;
 
 /** Suited to a phone; docs/local-server.md gives the reasons. ALTER SYSTEM can change them. */
 const defaults: Settings = {
-  max_connections: 20,
+  max_connections: 22,
   superuser_reserved_connections: 2,
   shared_buffers: '32MB',
   work_mem: '16MB',

@@ -18,21 +18,24 @@ const ignore = () => undefined;
 
 export const startServer = (remedy?: Remedy) => localServer.start(remedy).catch(ignore);
 
-const describe = (sessions: LiveSession[]) =>
-  sessions
-    .map(
-      ({ user, application, database, pid, inTransaction }) =>
-        `• ${user} in ${database} (${application || 'unnamed client'}, process ${pid}${inTransaction ? ', in a transaction' : ''})`,
-    )
-    .join('\n');
+const describe = ({ user, application, database, pid, inTransaction }: LiveSession) =>
+  `• ${user} in ${database} (${application || 'unnamed client'}, process ${pid}${inTransaction ? ', in a transaction' : ''})`;
+
+/** A line for each. When the server cannot be asked, as when it is full, the app's own tabs are known. */
+async function openTransactions(): Promise<string[]> {
+  const running = localServer.status().status === 'running';
+  const sessions = running ? await localServer.asOwner(listSessions).catch(() => null) : null;
+  if (sessions) return sessions.filter(({ inTransaction }) => inTransaction).map(describe);
+  return poolOf(LOCAL_CONNECTION_ID)
+    .sessions.filter(({ transaction, busy }) => busy || transaction !== 'idle')
+    .map(({ target }) => `• A tab in ${target.database}`);
+}
 
 async function mayInterrupt(action: string): Promise<boolean> {
-  const running = localServer.status().status === 'running';
-  const sessions = running ? await localServer.asOwner(listSessions).catch(() => []) : [];
-  const unfinished = sessions.filter(({ inTransaction }) => inTransaction);
+  const unfinished = await openTransactions();
   if (unfinished.length === 0) return true;
   const title = `${formatCountOf(unfinished.length, 'open transaction')} will be rolled back`;
-  return confirm({ title, description: describe(unfinished), action, destructive: true });
+  return confirm({ title, description: unfinished.join('\n'), action, destructive: true });
 }
 
 export async function stopServer(): Promise<void> {
@@ -55,7 +58,7 @@ export async function vacate(database: string): Promise<void> {
   if (
     !(await confirm({
       title,
-      description: describe(users),
+      description: users.map(describe).join('\n'),
       action: 'Close them',
       destructive: true,
     }))

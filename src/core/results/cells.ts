@@ -16,9 +16,14 @@ export function markedCell(rows: Rows, row: number, column: number): string | nu
 
 const PREVIEW_BYTES = 160;
 
-/** The start of a value on one line. */
+const VISIBLE: Record<string, string> = { ' ': '\u00a0', '\t': '→' };
+
+/** The start of a value on one line, with white space that would otherwise be folded away. */
 export function previewCell(rows: Rows, row: number, column: number): string | null {
-  const start = rows.cell(row, column, PREVIEW_BYTES)?.replace(/\r?\n/g, '↵') ?? null;
+  const start =
+    rows
+      .cell(row, column, PREVIEW_BYTES)
+      ?.replace(/\r?\n|\t|^ | (?= )/g, (space) => VISIBLE[space] ?? '↵') ?? null;
   return rows.byteLength(row, column) > PREVIEW_BYTES ? `${start}…` : start;
 }
 
@@ -37,7 +42,12 @@ export function fittedWidths(columns: Column[], rows: Rows): number[] {
       (width, column) => (widths[column] = Math.max(width, rows.byteLength(sampled, column))),
     );
   }
-  return widths.map((width) => Math.min(width, WIDEST));
+  // Text in the last column pushes nothing out of view.
+  const mayRunOn = (column: number) =>
+    column === columns.length - 1 && !isNumeric(columns[column]!);
+  return widths.map((width, column) =>
+    Math.min(width, mayRunOn(column) ? PREVIEW_BYTES + 1 : WIDEST),
+  );
 }
 
 /** Moves only white space: parsing would round long numbers and drop repeated keys. */

@@ -92,3 +92,14 @@ export function planOf({ columns, rows }: Table): Plan | null {
   visit(root, 0, 1);
   return { analyzed, total: amount(root, 1), steps };
 }
+
+/** A longer plan goes to the grid, which draws only what is in view. */
+const MAX_TEXT_PLAN_BYTES = 50_000;
+
+/** What a typed EXPLAIN prints, whose indentation is its tree. */
+export function textPlanOf({ columns, rows }: Table): string | null {
+  const isPlan =
+    columns.length === 1 && columns[0]?.name === 'QUERY PLAN' && columns[0].typeName === 'text';
+  if (!isPlan || rows.keptBytes > MAX_TEXT_PLAN_BYTES) return null;
+  return Array.from({ length: rows.length }, (_, row) => rows.cell(row, 0)).join('\n');
+}

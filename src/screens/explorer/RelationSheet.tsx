@@ -55,7 +55,7 @@ export function RelationSheet({ node, onClose }: { node: TreeNode; onClose: () =
                 badges={
                   <>
                     <Badge label={column.Type} tone="accent" />
-                    <Badge label={column.Nullable || 'nullable'} />
+                    <Badge label={column.Nullable} />
                   </>
                 }
               />

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { Plan, PlanStep } from '@/core/results/plan';
 import { formatCount, formatMilliseconds, Text } from '@/ui';
@@ -36,5 +36,15 @@ export function PlanView({ plan: { analyzed, total, steps } }: { plan: Plan }) {
         </View>
       ))}
     </View>
+  );
+}
+
+export function TextPlanView({ plan }: { plan: string }) {
+  return (
+    <ScrollView horizontal aria-label="Query plan">
+      <Text selectable className="px-3 py-2">
+        {plan}
+      </Text>
+    </ScrollView>
   );
 }

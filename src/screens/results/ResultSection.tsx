@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { memo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { planOf } from '@/core/results/plan';
+import { planOf, textPlanOf } from '@/core/results/plan';
 import { countsRows, type QueryResult } from '@/core/run/query-result';
 import { useSettings } from '@/features/settings/store';
 import {
@@ -21,7 +21,7 @@ import {
 
 import { ErrorPanel } from './ErrorPanel';
 import { Grid } from './Grid';
-import { PlanView } from './PlanView';
+import { PlanView, TextPlanView } from './PlanView';
 import { offerExport } from './share-result';
 
 const INLINE_ROWS = 5;
@@ -41,7 +41,7 @@ interface ResultProps {
 }
 
 export const hasGrid = (result: QueryResult): boolean =>
-  result.columns.length > 0 && result.status !== 'error' && !planOf(result);
+  result.columns.length > 0 && result.status !== 'error' && !planOf(result) && !textPlanOf(result);
 
 function countOf(result: QueryResult): string | null {
   const { columns, rowCount, status } = result;
@@ -131,7 +131,7 @@ export const ResultSection = memo(function ResultSection({
   onStop,
 }: ResultProps & { onExpand: (statementIndex: number) => void }) {
   const { rows, statementIndex, error } = result;
-  const plan = planOf(result);
+  const [plan, textPlan] = [planOf(result), textPlanOf(result)];
   return (
     <View
       role="region"
@@ -141,6 +141,7 @@ export const ResultSection = memo(function ResultSection({
       <Heading result={result} onStop={onStop} />
       {error && <ErrorPanel result={result} error={error} onShow={() => onShowError(result)} />}
       {plan && <PlanView plan={plan} />}
+      {textPlan ? <TextPlanView plan={textPlan} /> : null}
       {hasGrid(result) && (
         <Grid
           key={statementIndex}

@@ -86,7 +86,7 @@ describe.each(['engine', 'stock-15'] as const)('on %s', (kind) => {
       expect((await selectRecords(client, columnsQuery(oid)))[1]).toEqual({
         Column: 'No te',
         Type: 'text',
-        Nullable: '',
+        Nullable: 'nullable',
         Default: "'x'::text",
       });
       expect(await readIndexes(client, oid)).toHaveLength(1);

@@ -21,6 +21,7 @@ export const settingsSchema = z.object({
   rowLimit: wholeNumber('rowLimit'),
   timeoutSec: wholeNumber('timeoutSec'),
   historyDays: wholeNumber('historyDays'),
+  wrapLines: z.boolean().catch(true),
   theme: z.enum(['system', 'dark', 'light']).catch('system'),
 });
 

@@ -10,6 +10,7 @@ import {
   clipboard,
   drag,
   editorTabs,
+  fromWorkspaceMenu,
   openLocalWorkspace,
   overrideDevice,
   result,
@@ -60,6 +61,27 @@ test('acceptance 7: a table is the first suggestion after FROM', async () => {
   await suggestions.nth(1).click();
   await button(page, 'Type ;').click();
   await eventually(async () => expect(await sqlBox(page).innerText()).toBe('SELECT * FROM tags;'));
+});
+
+test('Tab takes the first suggestion, and long lines wrap until that is switched off', async () => {
+  const { page } = app;
+  await setSql(page, `/* ${'long '.repeat(40)}*/ sel`);
+  await page.keyboard.press('Tab');
+  await eventually(async () => expect(await sqlBox(page).innerText()).toMatch(/ SELECT $/));
+  const width = async () => (await sqlBox(page).boundingBox())!.width;
+  expect(await width()).toBeLessThan(412);
+  await fromWorkspaceMenu(page, 'Settings');
+  await page.getByRole('switch', { name: 'Wrap long lines' }).click();
+  await button(page, 'Back').click();
+  await eventually(async () => expect(await width()).toBeGreaterThan(1000));
+});
+
+test('a typed EXPLAIN is shown whole, with its indentation', async () => {
+  const { page } = app;
+  await runSql(page, 'explain select * from generate_series(1, 9) n order by -n');
+  expect(await page.getByLabel('Query plan').innerText()).toMatch(
+    /\n {2}-> {2}Function Scan on generate_series n .*width=\d+\)$/,
+  );
 });
 
 test('acceptance 10: the timeout cancels a statement', async () => {

@@ -75,7 +75,7 @@ test("the editor's page keeps the app's text exact through a slow bridge, and su
   }
 
   try {
-    bridge.post({ type: 'look', colors: palettes.dark, fontSize: 13, dark: true });
+    bridge.post({ type: 'look', colors: palettes.dark, fontSize: 13, dark: true, wrapLines: true });
     bridge.show('a');
     const page = await openWebView();
     await page.getByText('é😀').click();

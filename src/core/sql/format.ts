@@ -1,8 +1,13 @@
 import { formatDialect, postgresql } from 'sql-formatter';
 
+import { sleep } from '../time';
 import { tokenize } from './lexer';
 import type { Replacement } from './replacements';
 import { splitScript } from './splitter';
+
+/** A longer statement is data, and would hold the formatter for seconds. */
+const MAX_STATEMENT_LENGTH = 50_000;
+const MAX_BUSY_MS = 30;
 
 /** All that the server reads of a statement. Two strings join only across a line break. */
 function meaningOf(sql: string): string {
@@ -21,6 +26,7 @@ function meaningOf(sql: string): string {
 }
 
 function formatted(sql: string): string | null {
+  if (sql.length > MAX_STATEMENT_LENGTH) return null;
   try {
     const result = formatDialect(sql, { dialect: postgresql, tabWidth: 2, expressionWidth: 40 });
     return meaningOf(result) === meaningOf(sql) ? result : null;
@@ -29,12 +35,21 @@ function formatted(sql: string): string | null {
   }
 }
 
-/** Changes only white space. A statement that cannot be formatted so is left, and counted. */
-export function formatScript(text: string): { replacements: Replacement[]; skipped: number } {
+/**
+ * Changes only white space. A statement that cannot be formatted so is left, and counted. A long
+ * script is done in slices, and given up once `isStale` says that the text has changed.
+ */
+export async function formatScript(text: string, isStale = () => false) {
   const replacements: Replacement[] = [];
   let skipped = 0;
   let previousEnd = -1;
+  let busySince = Date.now();
   for (const { kind, start, end, copyRows } of splitScript(text)) {
+    if (Date.now() - busySince > MAX_BUSY_MS) {
+      await sleep(0);
+      if (isStale()) return null;
+      busySince = Date.now();
+    }
     if (kind === 'sql' && !copyRows) {
       const insert = formatted(text.slice(start, end));
       const followsDirectly = previousEnd >= 0 && text.slice(previousEnd, start).trim() === '';

@@ -17,7 +17,7 @@ import { useFavorites } from '@/features/favorites/store';
 import { Button, IconButton, oneLine, reportFailure, showMenu } from '@/ui';
 
 import { FavoriteSheet } from '../favorites/FavoriteSheet';
-import { bridge, chosenSql, openFile, run } from './editor-actions';
+import { bridge, chosenSql, format, openFile, run } from './editor-actions';
 
 function offerSnippets(): void {
   const item = ({ name, sql }: { name: string; sql: string }) => ({
@@ -71,7 +71,7 @@ const offerMore = () =>
       {
         label: 'Format',
         icon: WandSparkles,
-        onPress: () => bridge.post({ type: 'command', name: 'format' }),
+        onPress: format,
       },
       {
         label: 'Open a .sql file',

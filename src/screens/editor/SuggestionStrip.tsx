@@ -1,15 +1,14 @@
 import { useDeferredValue, useEffect, useReducer } from 'react';
 import { ScrollView } from 'react-native';
 
-import { noMetadata } from '@/core/catalog/metadata';
 import { catchUp } from '@/core/sql/completion/statement-start';
 import type { SuggestionKind } from '@/core/sql/completion/ranking';
 import { suggest } from '@/core/sql/completion/suggest';
-import { keepMetadataFresh, metadataKey, useMetadata } from '@/features/completion/store';
-import { findTab } from '@/features/editor/tabs';
+import { keepMetadataFresh, useMetadata } from '@/features/completion/store';
 import { useActiveTab } from '@/features/workspace/store';
 import { Tappable, Text, useTheme, type ColorName } from '@/ui';
 
+import { acceptSuggestion, metadataFor } from './completions';
 import { bridge } from './editor-actions';
 
 const SHOWN = 16;
@@ -24,8 +23,7 @@ const kindColors: Partial<Record<SuggestionKind, ColorName>> = {
 export function SuggestionStrip() {
   const { colors } = useTheme();
   const tab = useDeferredValue(useActiveTab((active) => active));
-  const metadata =
-    useMetadata((known) => tab && known[metadataKey(tab.connectionId, tab.database)]) ?? noMetadata;
+  const metadata = useMetadata((known) => metadataFor(tab, known));
   useEffect(() => {
     if (tab) void keepMetadataFresh(tab.connectionId, tab.database);
   }, [tab]);
@@ -38,23 +36,10 @@ export function SuggestionStrip() {
   });
   if (!tab) return null;
 
-  const { from, to, suggestions } = ready ? suggest(tab.sql, tab.cursor, metadata) : NONE;
-  function accept(kind: SuggestionKind, text: string) {
-    if (!tab || findTab(tab.id)?.sql !== tab.sql) return;
-    const ending =
-      { keyword: tab.sql[to] === ' ' ? '' : ' ', function: tab.sql[to] === '(' ? '' : '(' }[
-        kind as string
-      ] ?? '';
-    bridge.post({
-      type: 'replace',
-      revision: bridge.revision,
-      moveCursor: true,
-      replacements: [{ from, to, insert: text + ending }],
-    });
-  }
+  const completions = ready ? suggest(tab.sql, tab.cursor, metadata) : NONE;
   return (
     <ScrollView
-      key={from}
+      key={completions.from}
       horizontal
       role="list"
       aria-label="Suggestions"
@@ -62,12 +47,12 @@ export function SuggestionStrip() {
       showsHorizontalScrollIndicator={false}
       className="min-h-11 grow-0 border-t border-border bg-card"
     >
-      {suggestions.slice(0, SHOWN).map(({ kind, insert }) => (
+      {completions.suggestions.slice(0, SHOWN).map(({ kind, insert }) => (
         <Tappable
           key={insert}
           aria-label={insert}
           accessibilityHint={kind}
-          onPress={() => accept(kind, insert)}
+          onPress={() => acceptSuggestion(bridge, tab, completions, { kind, insert })}
           className="min-h-11 min-w-11 items-center justify-center border-r border-border px-3"
         >
           <Text size="row" style={{ color: colors[kindColors[kind] ?? 'text'] }}>

@@ -41,9 +41,10 @@ export const SurfaceHost = memo(function SurfaceHost({ bridge }: { bridge: Surfa
   const [life, setLife] = useState(0);
   const { colors, scheme } = useTheme();
   const fontSize = useSettings((settings) => settings.fontSize) * useLayout().fontScale;
+  const wrapLines = useSettings((settings) => settings.wrapLines);
   useEffect(
-    () => bridge.post({ type: 'look', colors, fontSize, dark: scheme === 'dark' }),
-    [bridge, colors, fontSize, scheme],
+    () => bridge.post({ type: 'look', colors, fontSize, wrapLines, dark: scheme === 'dark' }),
+    [bridge, colors, fontSize, wrapLines, scheme],
   );
   return (
     <View className="min-h-0 flex-1 overflow-hidden">

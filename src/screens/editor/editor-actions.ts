@@ -13,6 +13,7 @@ import { pickFile } from '@/platform/user-files';
 import { formatCountOf, oneLine, reportFailure, showMenu, toast } from '@/ui';
 
 import { openInNewTab } from '../workspace/useOpenInEditor';
+import { acceptFirstSuggestion } from './completions';
 import { SurfaceBridge } from './surface/bridge';
 
 export const useSurfaceFocus = create(() => false);
@@ -22,6 +23,7 @@ export const bridge: SurfaceBridge = new SurfaceBridge({
   write: changeTab,
   onMessage(message) {
     if (message.type === 'run') run();
+    if (message.type === 'complete') acceptFirstSuggestion(bridge);
     if (message.type === 'focus' || message.type === 'ready')
       useSurfaceFocus.setState(message.type === 'focus' && message.focused);
     if (message.type === 'formatted' && message.skipped > 0)
@@ -98,4 +100,12 @@ export function errorSpot(tabId: string, { errorOffset, offset }: QueryResult): 
 export async function openFile(): Promise<void> {
   const file = await pickFile();
   if (file) openInNewTab({ title: file.name, sql: await readScript(file).finally(file.release) });
+}
+
+const LONG_SCRIPT = 100_000;
+
+export function format(): void {
+  if ((activeTab()?.sql.length ?? 0) > LONG_SCRIPT)
+    toast.info('Formatting', { description: 'An edit in the meantime cancels it.' });
+  bridge.post({ type: 'command', name: 'format' });
 }

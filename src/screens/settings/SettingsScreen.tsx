@@ -16,6 +16,7 @@ import {
   Screen,
   Segments,
   SettingRow,
+  SwitchRow,
 } from '@/ui';
 
 import { askToEraseAll } from './erase-dialog';
@@ -55,7 +56,9 @@ function NumberRow({ name, label, description, unit, show }: NumberRowProps) {
 
 export function SettingsScreen() {
   const navigation = useNavigation();
-  const theme = useSettings((settings) => settings.theme);
+  const { theme, wrapLines } = useSettings();
+  const change: typeof changeSettings = (settings) =>
+    changeSettings(settings).catch(reportFailure('The setting could not be saved'));
   return (
     <Screen title="Settings" onBack={navigation.goBack}>
       <Page>
@@ -64,15 +67,18 @@ export function SettingsScreen() {
             label="Theme"
             options={themes}
             value={theme}
-            onChange={(chosen) =>
-              changeSettings({ theme: chosen }).catch(reportFailure('The theme could not be saved'))
-            }
+            onChange={(chosen) => change({ theme: chosen })}
           />
           <NumberRow
             name="fontSize"
             label="Editor font size"
             unit="Points"
             show={(size) => `${size} pt`}
+          />
+          <SwitchRow
+            label="Wrap long lines"
+            value={wrapLines}
+            onChange={(chosen) => change({ wrapLines: chosen })}
           />
         </Card>
         <Card title="Queries" icon={Play} flush>

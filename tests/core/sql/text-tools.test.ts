@@ -48,15 +48,19 @@ test.each([
   expect(redactPasswords(sql)).toBe(sql);
 });
 
-test('formatting moves only white space, and leaves what it cannot read', () => {
+test('formatting moves only white space, and leaves what it cannot read', async () => {
   const text =
     "select a,b from t where x='a  b';select 'a'\n'b';\n\\dt\ncopy t from stdin;\n1\t2\n\\.\nselect (";
-  const { replacements, skipped } = formatScript(text);
+  const { replacements, skipped } = await formatScript(text);
   const formatted = applyReplacements(text, replacements);
   expect(formatted).toContain("select\n  a,\n  b\nfrom\n  t\nwhere\n  x = 'a  b';");
   expect(formatted).toMatch(/'a'\n\s*'b'/);
   expect(formatted).toContain('\\dt\ncopy t from stdin;\n1\t2\n\\.\nselect (');
   expect(skipped).toBeGreaterThan(0);
+});
+
+test('formatting a long script is given up when its text changes', async () => {
+  expect(await formatScript('select a, b from t;'.repeat(50_000), () => true)).toBeNull();
 });
 
 test('names are quoted only where they must be', () => {

@@ -56,7 +56,13 @@ const errorSpot = StateField.define({
   provide: (field) => EditorView.decorations.from(field),
 });
 
-export const sqlEditing = (onRun: () => boolean) => [
+/** Elsewhere Tab keeps its job of moving the focus. */
+function followsName({ state }: EditorView): boolean {
+  const { empty, head } = state.selection.main;
+  return empty && /[\w."]/.test(state.sliceDoc(head - 1, head));
+}
+
+export const sqlEditing = (ask: (action: 'run' | 'complete') => void) => [
   dialect.language,
   lineNumbers(),
   history(),
@@ -66,7 +72,8 @@ export const sqlEditing = (onRun: () => boolean) => [
   errorSpot,
   placeholder('Write SQL, then tap Run'),
   keymap.of([
-    { key: 'Mod-Enter', run: onRun },
+    { key: 'Mod-Enter', run: () => (ask('run'), true) },
+    { key: 'Tab', run: (view) => followsName(view) && (ask('complete'), true) },
     ...defaultKeymap,
     ...historyKeymap,
     ...searchKeymap,

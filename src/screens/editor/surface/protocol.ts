@@ -8,7 +8,7 @@ export type SurfaceCommand =
 export type ToSurface =
   /** `text` comes only the first time; from then on the surface has the tab, with its undo history. */
   | { type: 'show'; tabId: string; text?: string; cursor: number }
-  | { type: 'look'; colors: Palette; fontSize: number; dark: boolean }
+  | { type: 'look'; colors: Palette; fontSize: number; dark: boolean; wrapLines: boolean }
   | { type: 'insert'; text: string }
   /** Dropped if the text has changed since `revision`. */
   | { type: 'replace'; revision: number; replacements: Replacement[]; moveCursor: boolean }
@@ -37,4 +37,5 @@ export type FromSurface =
   | { type: 'flushed'; id: number }
   | { type: 'focus'; focused: boolean }
   | { type: 'formatted'; skipped: number }
-  | { type: 'run' };
+  | { type: 'run' }
+  | { type: 'complete' };

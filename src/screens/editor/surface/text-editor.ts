@@ -55,7 +55,10 @@ export class TextEditor {
       case 'show':
         return this.show(message.tabId, message.text ?? '', message.cursor);
       case 'look':
-        this.look = editorLook(message.colors, message.fontSize, message.dark);
+        this.look = [
+          editorLook(message.colors, message.fontSize, message.dark),
+          message.wrapLines ? EditorView.lineWrapping : [],
+        ];
         return view.dispatch({ effects: this.lookSlot.reconfigure(this.look) });
       case 'insert':
         view.dispatch(view.state.replaceSelection(message.text), {
@@ -83,9 +86,8 @@ export class TextEditor {
   private show(tabId: string, doc: string, cursor: number): void {
     this.states.set(this.tabId, this.view.state);
     this.tabId = tabId;
-    const run = () => (this.send({ type: 'run' }), true);
     const extensions = [
-      sqlEditing(run),
+      sqlEditing((type) => this.send({ type })),
       this.lookSlot.of([]),
       EditorView.updateListener.of((update) => this.report(update)),
     ];
@@ -145,10 +147,16 @@ export class TextEditor {
     const { view } = this;
     if (name === 'blur') return view.contentDOM.blur();
     if (name === 'find') return void openSearchPanel(view);
-    if (name !== 'format') return void keyCommands[name](view);
-    const { replacements, skipped } = formatScript(view.state.doc.toString());
-    this.replace(replacements, false);
-    this.send({ type: 'formatted', skipped });
+    if (name === 'format') return void this.format();
+    keyCommands[name](view);
+  }
+
+  private async format(): Promise<void> {
+    const { doc } = this.view.state;
+    const outcome = await formatScript(doc.toString(), () => this.view.state.doc !== doc);
+    if (!outcome) return;
+    this.replace(outcome.replacements, false);
+    this.send({ type: 'formatted', skipped: outcome.skipped });
   }
 
   private underline(offset: number | null, reveal: boolean): void {

@@ -1,6 +1,3 @@
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
-import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
-import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -16,16 +13,13 @@ import { useSettings } from '@/features/settings/store';
 import { loadStoredData, useStartup } from '@/features/startup';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { Button, EmptyState, palettes, UiProvider } from '@/ui';
+import { fontFiles } from '@/ui/font-files';
 
 void preventAutoHideAsync();
 void loadStoredData();
 
 export function App() {
-  const [fontsLoaded, fontError] = useFonts({
-    JetBrainsMono_400Regular,
-    JetBrainsMono_500Medium,
-    JetBrainsMono_700Bold,
-  });
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
   const { finished, failure } = useStartup();
   const theme = useSettings((settings) => settings.theme);
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';

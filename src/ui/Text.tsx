@@ -17,8 +17,6 @@ export function Text({ size = 'body', weight = 'regular', tone, style, ...rest }
     fontFamily: fonts[weight],
     color: tone ? toneText(colors, tone) : colors.text,
     includeFontPadding: false,
-    // SQL must look as it was typed: `<>` and `->` are not arrows.
-    fontVariant: ['no-contextual' as const],
   };
   return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[look, style]} {...rest} />;
 }

@@ -59,6 +59,15 @@ runTool(async () => {
     const text = textsIn(folder) || `Under the ${license} licence.`;
     packages.set(name, { name, licence: license, text });
   }
-  const entries = [...engine, ...[...packages.keys()].sort().map((name) => packages.get(name))];
+  const font = {
+    name: 'JetBrains Mono',
+    licence: 'OFL-1.1',
+    text: textsIn(join(projectRoot, 'assets/fonts')),
+  };
+  const entries = [
+    ...engine,
+    font,
+    ...[...packages.keys()].sort().map((name) => packages.get(name)),
+  ];
   writeFileSync(join(projectRoot, 'assets/licences.json'), `${JSON.stringify(entries, null, 2)}\n`);
 });

@@ -1,9 +1,10 @@
 'use dom';
 
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import { IS_DOM, useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from 'expo/dom';
 import { useFonts } from 'expo-font';
 import { useEffect, useEffectEvent, useRef, type Ref } from 'react';
+
+import { fontFiles } from '@/ui/font-files';
 
 import type { FromSurface, ToSurface } from './protocol';
 import { TextEditor } from './text-editor';
@@ -21,7 +22,7 @@ interface SurfaceProps {
 
 /** The text is never a prop: on a phone every render would send all of it again. */
 export default function Surface({ ref, send }: SurfaceProps) {
-  useFonts({ JetBrainsMono_400Regular });
+  useFonts(fontFiles);
   const parent = useRef<HTMLDivElement>(null);
   const editor = useRef<TextEditor>(null);
   const tell = useEffectEvent((message: FromSurface) => void send(message));

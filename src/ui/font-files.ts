@@ -1,0 +1,7 @@
+import regular from '../../assets/fonts/JetBrainsMono_400Regular.ttf';
+import medium from '../../assets/fonts/JetBrainsMono_500Medium.ttf';
+import bold from '../../assets/fonts/JetBrainsMono_700Bold.ttf';
+import { fonts } from './tokens';
+
+/** Without ligatures, which React Native cannot switch off: `!=` and `->` must look as they were typed. */
+export const fontFiles = { [fonts.regular]: regular, [fonts.medium]: medium, [fonts.bold]: bold };

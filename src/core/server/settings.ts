@@ -52,6 +52,7 @@ const fixed: Settings = {
   listen_addresses: '127.0.0.1',
   unix_socket_directories: '',
   fsync: 'on',
+  synchronous_commit: 'on',
   full_page_writes: 'on',
   huge_pages: 'off',
   io_method: 'sync',

@@ -127,14 +127,19 @@ withAlterSystem(
   'ALTER SYSTEM cannot open it up, and one that breaks the start can be set aside',
   async () => {
     const { server, sql, restart, expectData } = await withData();
-    for (const setting of ["listen_addresses = '127.0.0.2'", 'fsync = off', "work_mem = '5MB'"])
+    for (const setting of [
+      "listen_addresses = '127.0.0.2'",
+      'fsync = off',
+      'synchronous_commit = off',
+      "work_mem = '5MB'",
+    ])
       await sql(`alter system set ${setting}`);
     await restart();
     expect(
       await sql(
-        "select current_setting('listen_addresses') || current_setting('fsync') || current_setting('work_mem')",
+        "select current_setting('listen_addresses') || current_setting('fsync') || current_setting('synchronous_commit') || current_setting('work_mem')",
       ),
-    ).toBe('127.0.0.1on5MB');
+    ).toBe('127.0.0.1onon5MB');
     await sql('alter system set shared_preload_libraries = missing');
     await expect(restart()).rejects.toMatchObject({
       problem: 'settings',

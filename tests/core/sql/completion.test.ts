@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { readMetadata, type Metadata } from '@/core/catalog/metadata';
 import { SAMPLE_QUERIES } from '@/core/server/sample-shop';
 import { suggest } from '@/core/sql/completion/suggest';
@@ -149,4 +151,16 @@ test('every prefix of real queries gets a replaceable range around the cursor', 
       }
     }
   }
+});
+
+test('any run of SQL words gets suggestions without an error', () => {
+  const words = `select from join on using ( ) ( , . ; * :: \\ book b hr "x" 'y' 1 with as insert into values
+    conflict update set create alter drop table add references key grant to case end union distinct`;
+  const word = fc.constantFrom(...words.split(/\s+/));
+  fc.assert(
+    fc.property(fc.array(word, { size: 'medium' }), fc.array(word), (before, after) => {
+      expect(at(`${before.join(' ')} |${after.join(' ')}`).join()).not.toContain('undefined');
+    }),
+    { seed: 11, numRuns: 3000 },
+  );
 });

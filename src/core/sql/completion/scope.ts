@@ -12,6 +12,8 @@ export interface Source {
 
 type CommonTables = Map<string, string[]>;
 
+/** PostgreSQL's limit for one select list. */
+const MAX_COLUMNS = 1664;
 const SET_OPERATORS = new Set(['union', 'intersect', 'except']);
 const OPENS_SOURCES = new Set(['from', 'join', 'update', 'into', 'using', 'table', 'copy']);
 const ENDS_SOURCES = new Set(
@@ -174,5 +176,5 @@ export function outputNames(items: Item[], keyword: number, sources: Source[]): 
     }
     if (key !== ',') break;
   }
-  return names;
+  return names.slice(0, MAX_COLUMNS);
 }

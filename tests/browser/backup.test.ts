@@ -84,6 +84,21 @@ test('a script is restored after its warnings: not at all, or with a report of i
   expect(await cells(page)).toEqual(['shop', '7']);
 });
 
+test('a file that creates the database it is named after restores, and leaves no other', async () => {
+  const { page } = app;
+  await fromWorkspaceMenu(page, 'Restore');
+  const script =
+    'DROP DATABASE IF EXISTS Shop;\nCREATE DATABASE "shop";\n\\c shop\nCREATE TABLE t ();';
+  await pick('shop.sql', Buffer.from(script));
+  await button(page, 'Restore').click();
+  await agree('Run it');
+  await agree('Run it anyway');
+  await see(page, 'Restored into shop on Local server');
+  await button(page, 'Open database').click();
+  await runSql(page, 'select datname from pg_database where not datistemplate order by 1');
+  expect(await cells(page)).toEqual(['postgres', 'shop']);
+});
+
 test('a restore is blocked under 100 MB of free storage', async () => {
   const { page } = app;
   await overrideDevice(page, ({ method }) => method === 'freeBytes' && { result: 99 << 20 });

@@ -35,8 +35,9 @@ async function onServer<Result>(connectionId: string, work: (client: PgClient) =
 
 export const listTargets = (connectionId: string) => onServer(connectionId, listDatabases);
 
-/** The backup's own name, or the file's, with a number if the server has it already. */
-export function suggestName({ header, file }: Survey, taken: string[]): string {
+/** The backup's own name, or the file's, with a number if the server has it or the file will make it. */
+export function suggestName({ header, file, databases }: Survey, existing: string[]): string {
+  const taken = [...existing, ...databases];
   const wanted = header?.database ?? file.name.replace(/\.\w+$/, '').slice(0, 40);
   let name = wanted;
   for (let number = 2; taken.includes(name); number++) name = `${wanted}_${number}`;
@@ -89,6 +90,15 @@ export async function agreeToRestore(request: RestoreRequest): Promise<boolean> 
   return true;
 }
 
+/** The database that was made for the restore, when that was undone or the file moved on to its own. */
+async function dropIfUnused({ connectionId, database }: RestoreRequest, report: RestoreReport) {
+  const isUnused =
+    report.changes === 'undone' ||
+    (report.database !== database &&
+      (await withSession(openClient(connectionId, database), isDatabaseEmpty)));
+  if (isUnused) await onServer(connectionId, (client) => dropDatabase(client, database));
+}
+
 export async function runRestore(
   request: RestoreRequest,
   control: JobControl,
@@ -103,10 +113,8 @@ export async function runRestore(
     open: (name) => openClient(connectionId, name),
     createRoles: true,
   });
-  if (isNew && report.changes === 'undone') {
-    // If the server is gone, an empty database stays, and the report has the reason.
-    await onServer(connectionId, (client) => dropDatabase(client, database)).catch(() => undefined);
-  }
+  // If the server is gone, an empty database stays, and the report has the reason.
+  if (isNew) await dropIfUnused(request, report).catch(() => undefined);
   noteCatalogChanged();
   return report;
 }

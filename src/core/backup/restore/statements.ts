@@ -43,8 +43,14 @@ export function settingOf(statement: Statement): [string, string] | null {
   return [words[1] === 'names' ? 'client_encoding' : (words[1] ?? ''), valueOf(words[2] ?? '')];
 }
 
+/** The database that it creates or drops. */
+export function databaseNamedIn(statement: Statement): string | undefined {
+  const opening = /^(create|drop) database( if exists)?\b/.exec(statement.lead)?.[0];
+  return opening && nameOf(outerWords(statement)[opening.split(' ').length] ?? '');
+}
+
 export const concernsDatabases = (statement: Statement): boolean =>
-  /^(create|drop) database\b/.test(statement.lead) || commandOf(statement)?.name === 'connect';
+  databaseNamedIn(statement) !== undefined || commandOf(statement)?.name === 'connect';
 
 const REFUSED_IN_TRANSACTION = new RegExp(
   `^(${[

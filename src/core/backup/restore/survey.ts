@@ -7,6 +7,7 @@ import {
   commandOf,
   concernsDatabases,
   concernsOwnership,
+  databaseNamedIn,
   excerptOf,
   needsOwnTransaction,
   rolesCreatedBy,
@@ -30,6 +31,8 @@ export interface Survey {
   /** The first statements that cannot run inside a transaction. */
   standalone: { line: number; text: string }[];
   concernsDatabases: boolean;
+  /** Those that it creates or drops. */
+  databases: string[];
 }
 
 function judgeOrigin({ prologue = '', epilogue }: ScriptReader, isLeftRestricted: boolean) {
@@ -59,6 +62,7 @@ export async function surveyFile(file: PickedFile, control: JobControl = {}): Pr
   const reader = new ScriptReader(file);
   const [named, essential, created] = [new Set<string>(), new Set<string>(), new Set<string>()];
   const standalone: Survey['standalone'] = [];
+  const databases: string[] = [];
   let [isEmpty, isRestricted, sawRestrict, usesDatabases] = [true, false, false, false];
 
   // A phone reads files without waiting, so the screen gets its turn only when it is given one.
@@ -84,6 +88,8 @@ export async function surveyFile(file: PickedFile, control: JobControl = {}): Pr
       if (command === 'restrict') isRestricted = sawRestrict = true;
       if (command === 'unrestrict') isRestricted = false;
       usesDatabases ||= concernsDatabases(statement);
+      const database = databaseNamedIn(statement);
+      if (database) databases.push(database);
       if (needsOwnTransaction(statement) && standalone.length < MAX_LISTED_STATEMENTS) {
         standalone.push({ line: statement.line, text: excerptOf(statement) });
       }
@@ -112,5 +118,6 @@ export async function surveyFile(file: PickedFile, control: JobControl = {}): Pr
     essentialRoles: notCreated(essential),
     standalone,
     concernsDatabases: usesDatabases,
+    databases,
   };
 }

@@ -15,6 +15,7 @@ import { execute } from '../wire/select';
 import { Canceller } from './canceller';
 import { runCommand, type CommandContext } from './commands';
 import { explainStatement } from './explain';
+import { hintFor } from './hints';
 import type { QueryResult, StatementStatus } from './query-result';
 import type { TabSession } from './tab-session';
 
@@ -180,16 +181,9 @@ export class ScriptRun {
         ? `It ran longer than the ${seconds} s timeout, which Settings can raise.`
         : error.hint;
     if (error.code === '57014') return { status: 'cancelled' as const, error: { ...error, hint } };
-    const isServerPath =
-      /^copy\b/.test(piece.lead) && /could not open file|COPY from a file/.test(error.message);
     return {
       status: 'error' as const,
-      error: isServerPath
-        ? {
-            ...error,
-            hint: "COPY reads the server's own files. Write \\copy in place of COPY, on one line, to choose a file on this device.",
-          }
-        : error,
+      error: { ...error, hint: hintFor(error, piece.lead) },
       errorOffset:
         error.position && piece.kind === 'sql' ? offset + unitsIn(sql, error.position - 1) : null,
     };

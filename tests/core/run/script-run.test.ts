@@ -257,3 +257,10 @@ test('a catalog read that never ends is given up when its session is released', 
   expect(next.rowCount).toBe(1);
   await pool.closeAll();
 });
+
+test('dropping a database that another tab is in says how to free it', async () => {
+  await run('select 1');
+  const other = new TabSession({ database: 'postgres' }, { open: server.connect });
+  const [{ error }] = await scriptRun(other, `drop database ${database}`).start();
+  expect(error?.hint).toContain('Close the tabs in that database');
+});

@@ -4,12 +4,12 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { useTheme } from './theme';
 import { tint } from './tokens';
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** Anything that can be pressed and shows it. A long press is also a screen-reader action. */
-export function Tappable({ style, onLongPress, disabled, ...rest }: TappableProps) {
+export function Tappable({ style, onLongPress, onPressOut, disabled, ...rest }: TappableProps) {
   const { colors } = useTheme();
   // NativeWind drops a Pressable's style function on phones, so the state is kept here.
   const [pressed, setPressed] = useState(false);
@@ -18,7 +18,10 @@ export function Tappable({ style, onLongPress, disabled, ...rest }: TappableProp
       role="button"
       disabled={disabled}
       onPressIn={() => setPressed(true)}
-      onPressOut={() => setPressed(false)}
+      onPressOut={(event) => {
+        setPressed(false);
+        onPressOut?.(event);
+      }}
       onLongPress={onLongPress}
       {...(onLongPress && {
         accessibilityActions: [{ name: 'longpress', label: 'More actions' }],

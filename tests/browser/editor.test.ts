@@ -76,6 +76,18 @@ test('Tab takes the first suggestion, and long lines wrap until that is switched
   await eventually(async () => expect(await width()).toBeGreaterThan(1000));
 });
 
+test('an arrow key repeats while it is held', async () => {
+  const { page } = app;
+  await setSql(page, 'select 1');
+  await eventually(() => expect(storedIn(app, 'records')).toContain('cursor\\":8'));
+  await button(page, 'Cursor left').hover();
+  await page.mouse.down();
+  await eventually(() => expect(storedIn(app, 'records')).toContain('cursor\\":0'));
+  await page.mouse.up();
+  await page.keyboard.type('explain ', { delay: 50 });
+  expect(await sqlBox(page).innerText()).toBe('explain select 1');
+});
+
 test('a typed EXPLAIN is shown whole, with its indentation', async () => {
   const { page } = app;
   await runSql(page, 'explain select * from generate_series(1, 9) n order by -n');

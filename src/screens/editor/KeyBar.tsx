@@ -7,7 +7,7 @@ import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon, IconButton, Tappable, Text } from '@/ui';
@@ -15,6 +15,7 @@ import { Icon, IconButton, Tappable, Text } from '@/ui';
 import { bridge } from './editor-actions';
 import type { SurfaceCommand, ToSurface } from './surface/protocol';
 
+const REPEAT_MS = 70;
 const COMMON = [';', "'", '(', ')', '*', ',', '=', '_', '"', '.'];
 const RARER = ['<', '>', '%', '::', '--', '$$', '||', '[', ']', '\\'];
 const COMMANDS: [SurfaceCommand, string, LucideIcon][] = [
@@ -36,9 +37,20 @@ function Key({
   message: ToSurface;
   children: ReactNode;
 }) {
+  const [held, setHeld] = useState(false);
+  useEffect(() => {
+    const repeat = held ? setInterval(() => bridge.post(message), REPEAT_MS) : undefined;
+    return () => clearInterval(repeat);
+  }, [held, message]);
+  const isArrow = message.type === 'command' && /^(left|right|up|down)$/.test(message.name);
   return (
     <Tappable
       aria-label={label}
+      onLongPress={isArrow ? () => setHeld(true) : undefined}
+      onPressOut={() => setHeld(false)}
+      // A screen reader's long press is never let go.
+      accessibilityActions={[]}
+      onAccessibilityAction={undefined}
       onPress={() => bridge.post(message)}
       className="min-h-11 min-w-11 px-0.5 py-1"
     >

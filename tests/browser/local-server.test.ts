@@ -64,7 +64,8 @@ test('databases are copied, renamed, extended and dropped, closing their users w
     chooseFromMenu(page, action)
   );
   await button(page, 'Start local server').click();
-  await button(page, 'Sample shop').click();
+  // The list of databases arrives while the finger is down.
+  await button(page, 'Sample shop').click({ delay: 300 });
   await button(sheet(page), 'Create').click();
   await button(page, /^shop /).click();
   await button(page, 'Run').click();
@@ -125,6 +126,7 @@ test("Stop warns of a tab's transaction even when the server admits no new sessi
   await runSql(page, "alter role postgres password 'forgotten'; begin; select 1");
   await fromWorkspaceMenu(page, 'Local server');
   await see(page, /could not log in/);
+  await see(page, /FATAL: +password authentication failed/);
   await button(page, 'Stop').click();
   await see(page, '1 open transaction will be rolled back');
 });
@@ -166,6 +168,7 @@ test('a changed password leads to a way back in, and erasing starts over', async
   await fromWorkspaceMenu(page, 'Local server');
   await button(page, 'Reset access').click();
   await button(sheet(page), 'Reset access').click();
+  await button(page, /^postgres /).waitFor();
   await button(page, /^Connection string/).click();
   await button(page, 'Copy').click();
   expect(await clipboard(page)).toMatch(

@@ -77,7 +77,8 @@ test('a table that a tab has locked holds up neither the explorer nor the way ba
   await runSql(page, 'create table t (id serial primary key); begin; alter table t add n int');
   await openWorkspaceTab(page, 'Explorer');
   await button(page, 't').click();
-  await button(page, 'Close').click();
+  await sheet(page).waitFor();
+  await page.keyboard.press('Escape');
   await button(page, 'Back').click();
   await openLocalWorkspace(page);
   await openWorkspaceTab(page, 'Explorer');

@@ -59,6 +59,17 @@ export function DatabasesCard() {
 
   return (
     <Card title="Databases" icon={Database} flush>
+      {/* Above the list, so that they do not move under a finger when it arrives. */}
+      <View className="flex-row flex-wrap gap-x-2 border-b border-border/60 px-3 py-1">
+        <Button
+          label="Create database"
+          variant="main"
+          icon={Plus}
+          onPress={askToCreate}
+          className="grow"
+        />
+        <Button label="Sample shop" icon={Store} onPress={askToCreateSample} className="grow" />
+      </View>
       <Await loaded={databases} what="the databases">
         {(list) =>
           list.length === 0 ? (
@@ -83,16 +94,6 @@ export function DatabasesCard() {
           )
         }
       </Await>
-      <View className="flex-row flex-wrap gap-x-2 px-3 py-1">
-        <Button
-          label="Create database"
-          variant="main"
-          icon={Plus}
-          onPress={askToCreate}
-          className="grow"
-        />
-        <Button label="Sample shop" icon={Store} onPress={askToCreateSample} className="grow" />
-      </View>
       {extending !== null && (
         <ExtensionsSheet database={extending} onClose={() => setExtending(null)} />
       )}

@@ -1,6 +1,6 @@
 import { formatDialect, postgresql } from 'sql-formatter';
 
-import { sleep } from '../time';
+import { createTimeSlice } from '../time';
 import { tokenize } from './lexer';
 import type { Replacement } from './replacements';
 import { splitScript } from './splitter';
@@ -43,12 +43,11 @@ export async function formatScript(text: string, isStale = () => false) {
   const replacements: Replacement[] = [];
   let skipped = 0;
   let previousEnd = -1;
-  let busySince = Date.now();
+  const slice = createTimeSlice(MAX_BUSY_MS);
   for (const { kind, start, end, copyRows } of splitScript(text)) {
-    if (Date.now() - busySince > MAX_BUSY_MS) {
-      await sleep(0);
+    if (slice.isOver()) {
+      await slice.pause();
       if (isStale()) return null;
-      busySince = Date.now();
     }
     if (kind === 'sql' && !copyRows) {
       const insert = formatted(text.slice(start, end));

@@ -1,5 +1,5 @@
 import type { PickedFile } from '../../ports/streams';
-import { sleep } from '../../time';
+import { createTimeSlice } from '../../time';
 import { CLOSING_LINE, parseHeader, type BackupHeader } from '../file-format';
 import { stopIfCancelled, type JobControl } from '../long-job';
 import { ScriptError, ScriptReader } from './script-reader';
@@ -66,19 +66,17 @@ export async function surveyFile(file: PickedFile, control: JobControl = {}): Pr
   let [isEmpty, isRestricted, sawRestrict, usesDatabases] = [true, false, false, false];
 
   // A phone reads files without waiting, so the screen gets its turn only when it is given one.
-  let busySince = Date.now();
+  const slice = createTimeSlice(MAX_BUSY_MS);
   const breathe = async () => {
     const bytes = reader.bytesRead;
     control.onProgress?.({ fraction: bytes / file.size, bytes, activity: 'Checking the file' });
-    await sleep(0);
+    await slice.pause();
     stopIfCancelled(control);
-    busySince = Date.now();
   };
-  const isDue = () => Date.now() - busySince > MAX_BUSY_MS;
 
   try {
     for (let statement; (statement = await reader.next()); isEmpty = false) {
-      do if (isDue()) await breathe();
+      do if (slice.isOver()) await breathe();
       while (await statement.rows?.read());
       if (statement.split) continue;
 

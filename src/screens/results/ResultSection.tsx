@@ -40,8 +40,11 @@ interface ResultProps {
   onShowError: (result: QueryResult) => void;
 }
 
-export const hasGrid = (result: QueryResult): boolean =>
-  result.columns.length > 0 && result.status !== 'error' && !planOf(result) && !textPlanOf(result);
+export function contentOf(result: QueryResult) {
+  const [plan, textPlan] = [planOf(result), textPlanOf(result)];
+  const hasGrid = result.columns.length > 0 && result.status !== 'error' && !plan && !textPlan;
+  return { plan, textPlan, hasGrid };
+}
 
 function countOf(result: QueryResult): string | null {
   const { columns, rowCount, status } = result;
@@ -131,7 +134,7 @@ export const ResultSection = memo(function ResultSection({
   onStop,
 }: ResultProps & { onExpand: (statementIndex: number) => void }) {
   const { rows, statementIndex, error } = result;
-  const [plan, textPlan] = [planOf(result), textPlanOf(result)];
+  const { plan, textPlan, hasGrid } = contentOf(result);
   return (
     <View
       role="region"
@@ -142,7 +145,7 @@ export const ResultSection = memo(function ResultSection({
       {error && <ErrorPanel result={result} error={error} onShow={() => onShowError(result)} />}
       {plan && <PlanView plan={plan} />}
       {textPlan ? <TextPlanView plan={textPlan} /> : null}
-      {hasGrid(result) && (
+      {hasGrid && (
         <Grid
           key={statementIndex}
           table={result}
@@ -150,7 +153,7 @@ export const ResultSection = memo(function ResultSection({
           inline
         />
       )}
-      {hasGrid(result) && result.rowCount > Math.min(rows.length, INLINE_ROWS) && (
+      {hasGrid && result.rowCount > Math.min(rows.length, INLINE_ROWS) && (
         <Button
           variant="borderless"
           label="Show more rows"

@@ -9,7 +9,7 @@ import type { TabRun } from '@/features/editor/runs';
 import { useBackKey } from '@/platform/back-key';
 import { Button, EmptyState, formatCount, formatCountOf, Loading, Progress, Text } from '@/ui';
 
-import { FullResult, hasGrid, ResultSection } from './ResultSection';
+import { contentOf, FullResult, ResultSection } from './ResultSection';
 
 interface ResultsPaneProps {
   run: TabRun | undefined;
@@ -63,7 +63,7 @@ export function ResultsPane({ run, ...actions }: ResultsPaneProps) {
   const { results } = run;
   const [first] = results;
   if (!first) return <Loading label="Running" />;
-  if (results.length === 1 && hasGrid(first) && !first.error)
+  if (results.length === 1 && contentOf(first).hasGrid && !first.error)
     return <FullResult result={first} {...actions} />;
 
   const opened = expanded === null ? undefined : results[expanded];

@@ -79,7 +79,7 @@ export class SessionPool {
   private async makeRoom(): Promise<void> {
     const open = this.sessions.filter((session) => session.isOpen);
     if (open.length < MAX_OPEN_SESSIONS) return;
-    const idle = open.filter((session) => !session.busy && session.transaction === 'idle');
+    const idle = open.filter((session) => !session.hasUnfinishedWork);
     await idle.sort((a, b) => a.lastUsedAt - b.lastUsedAt)[0]?.close();
   }
 }

@@ -42,6 +42,11 @@ export class TabSession {
     return this.client?.transactionStatus ?? 'idle';
   }
 
+  /** Whether closing it would cancel a run or roll a transaction back. */
+  get hasUnfinishedWork(): boolean {
+    return this.busy || this.transaction !== 'idle';
+  }
+
   /** Refuses once after a transaction was lost, since what comes next was meant to be part of it. */
   async acquire(): Promise<PgClient> {
     this.lastUsedAt = Date.now();

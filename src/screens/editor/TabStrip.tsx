@@ -50,12 +50,12 @@ async function close(id: string): Promise<void> {
   await bridge.flush();
   const tab = findTab(id);
   if (!tab) return;
-  const { transaction, busy } = sessionOf(tab);
+  const { hasUnfinishedWork, busy } = sessionOf(tab);
   const description = busy
     ? 'Its running statement will be cancelled.'
     : 'Its open transaction will be rolled back.';
   if (
-    (busy || transaction !== 'idle') &&
+    hasUnfinishedWork &&
     !(await confirm({
       title: `Close "${tab.title}"?`,
       description,

@@ -27,7 +27,7 @@ async function openTransactions(): Promise<string[]> {
   const sessions = running ? await localServer.asOwner(listSessions).catch(() => null) : null;
   if (sessions) return sessions.filter(({ inTransaction }) => inTransaction).map(describe);
   return poolOf(LOCAL_CONNECTION_ID)
-    .sessions.filter(({ transaction, busy }) => busy || transaction !== 'idle')
+    .sessions.filter((session) => session.hasUnfinishedWork)
     .map(({ target }) => `• A tab in ${target.database}`);
 }
 

@@ -3,5 +3,7 @@ import medium from '../../assets/fonts/JetBrainsMono_500Medium.ttf';
 import bold from '../../assets/fonts/JetBrainsMono_700Bold.ttf';
 import { fonts } from './tokens';
 
+export const regularFontFile = { [fonts.regular]: regular };
+
 /** Without ligatures, which React Native cannot switch off: `!=` and `->` must look as they were typed. */
-export const fontFiles = { [fonts.regular]: regular, [fonts.medium]: medium, [fonts.bold]: bold };
+export const fontFiles = { ...regularFontFile, [fonts.medium]: medium, [fonts.bold]: bold };

@@ -4,7 +4,7 @@ import { IS_DOM, useDOMImperativeHandle, type DOMImperativeFactory, type DOMProp
 import { useFonts } from 'expo-font';
 import { useEffect, useEffectEvent, useRef, type Ref } from 'react';
 
-import { fontFiles } from '@/ui/font-files';
+import { regularFontFile } from '@/ui/font-files';
 
 import type { FromSurface, ToSurface } from './protocol';
 import { TextEditor } from './text-editor';
@@ -22,7 +22,7 @@ interface SurfaceProps {
 
 /** The text is never a prop: on a phone every render would send all of it again. */
 export default function Surface({ ref, send }: SurfaceProps) {
-  useFonts(fontFiles);
+  useFonts(regularFontFile);
   const parent = useRef<HTMLDivElement>(null);
   const editor = useRef<TextEditor>(null);
   const tell = useEffectEvent((message: FromSurface) => void send(message));

@@ -24,7 +24,7 @@ export function editorLook(colors: Palette, fontSize: number, dark: boolean) {
         backgroundColor: colors.page,
       },
       '&.cm-focused': { outline: 'none' },
-      '.cm-scroller': { fontFamily, lineHeight: 1.5, fontVariantLigatures: 'none' },
+      '.cm-scroller': { fontFamily, lineHeight: 1.5 },
       '.cm-content': { caretColor: colors.accent, padding: '8px 0' },
       '.cm-content ::selection': { backgroundColor: tint(colors.accent, 0.3) },
       '.cm-gutters': {
